@@ -1,0 +1,50 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, true
+from sqlmodel import SQLModel, col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from crewlane.core.deferred_tasks import defer_task
+from crewlane.files.models import FileAsset, StorageDeletion
+
+
+async def delete_files_if_unreferenced(
+    session: AsyncSession, *, file_ids: Collection[UUID]
+) -> None:
+    """Call this after deleting references to `file_ids`, so that their links stop at once."""
+    await delete_files(session, col(FileAsset.id).in_(file_ids), build_unreferenced_condition())
+
+
+async def delete_files(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    """Delete the matching rows now, and their contents from the worker after the commit."""
+    statement = delete(FileAsset).where(*conditions).returning(FileAsset)
+    files = (await session.exec(statement)).scalars().all()
+    keys = [file.storage_key for file in files]
+    thumbnail_keys = [file.thumbnail_storage_key for file in files if file.width]
+    queue_storage_deletions(session, storage_keys=keys + thumbnail_keys)
+
+
+def queue_storage_deletions(session: AsyncSession, *, storage_keys: list[str]) -> None:
+    if storage_keys:
+        session.add_all(StorageDeletion(storage_key=key) for key in storage_keys)
+        defer_task(session, "process_storage_deletions")
+
+
+def build_unreferenced_condition() -> ColumnElement[bool]:
+    """Match the files to which no foreign key of any table points."""
+    reference_columns = [
+        foreign_key.parent
+        for table in SQLModel.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.target_fullname == "file_assets.id"
+    ]
+    return and_(
+        true(),
+        *(
+            ~exists().where(
+                column.table.c.workspace_id == FileAsset.workspace_id, column == FileAsset.id
+            )
+            for column in reference_columns
+        ),
+    )

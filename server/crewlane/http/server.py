@@ -1,0 +1,23 @@
+import uvicorn
+
+from crewlane.core.settings import Settings
+
+MAX_SOCKET_FRAME_BYTES = 64 * 1024
+SHUTDOWN_TIMEOUT_SECONDS = 20
+
+
+def run_api_server(app_factory: str, settings: Settings, *, should_reload: bool = False) -> None:
+    """Serve the app that the import string `app_factory` builds, until the process is stopped."""
+    uvicorn.run(
+        app_factory,
+        factory=True,
+        host=settings.host,
+        port=settings.port,
+        reload=should_reload,
+        ws_max_size=MAX_SOCKET_FRAME_BYTES,
+        ws_per_message_deflate=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        log_config=None,
+        # Its lines contain the full path, and the path of a signed link is a credential.
+        access_log=False,
+    )

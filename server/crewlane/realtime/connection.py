@@ -1,0 +1,93 @@
+"""The life cycle of one WebSocket. The protocol is in docs/realtime-and-offline.md."""
+
+import asyncio
+from contextlib import suppress
+from typing import NoReturn
+
+from fastapi import WebSocket, WebSocketDisconnect
+from pydantic import ValidationError
+
+from crewlane.accounts.sessions import decode_session_token
+from crewlane.core.errors import AuthenticationError
+from crewlane.realtime.delivery import read_event_batch
+from crewlane.realtime.hub import EventHub
+from crewlane.realtime.schemas import AuthenticateFrame, PingFrame, PongFrame
+from crewlane.realtime.subscriber import CloseCode, Subscriber
+from crewlane.runtime import Runtime
+from crewlane.workspaces.access import authenticate_member
+from crewlane.workspaces.errors import WorkspaceNotFoundError
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+CLOSE_TIMEOUT_SECONDS = 5
+
+
+async def serve_socket(socket: WebSocket, *, runtime: Runtime, hub: EventHub) -> None:
+    await socket.accept()
+    try:
+        subscriber = await _authenticate_and_catch_up(socket, runtime=runtime)
+        with hub.register_subscriber(subscriber):
+            close_code = await _exchange_frames(socket, subscriber=subscriber)
+    except WebSocketDisconnect:
+        return
+    except AuthenticationError:
+        close_code = CloseCode.SESSION_EXPIRED
+    except WorkspaceNotFoundError:
+        close_code = CloseCode.WORKSPACE_NOT_FOUND
+    except ValidationError:
+        close_code = CloseCode.INVALID_FRAME
+    except TimeoutError:
+        close_code = CloseCode.TOO_SLOW
+    with suppress(WebSocketDisconnect, TimeoutError):
+        await asyncio.wait_for(socket.close(close_code), CLOSE_TIMEOUT_SECONDS)
+
+
+async def _authenticate_and_catch_up(socket: WebSocket, *, runtime: Runtime) -> Subscriber:
+    """Send the backlog from here, so that an old cursor does not delay the shared reader."""
+    payload = await asyncio.wait_for(_receive_payload(socket), AUTHENTICATION_TIMEOUT_SECONDS)
+    frame = AuthenticateFrame.model_validate_json(payload)
+    user_session_id = decode_session_token(frame.token, settings=runtime.settings)
+    cursor = frame.after_sequence
+    while True:
+        async with runtime.begin_workspace_transaction(frame.workspace_id) as session:
+            membership = await authenticate_member(
+                session, workspace_id=frame.workspace_id, user_session_id=user_session_id
+            )
+            batch = await read_event_batch(session, membership=membership, after_sequence=cursor)
+        await socket.send_text(batch.model_dump_json())
+        cursor = batch.last_sequence
+        if not batch.has_more:
+            return Subscriber(frame.workspace_id, membership.user_id, user_session_id, cursor)
+
+
+async def _exchange_frames(socket: WebSocket, *, subscriber: Subscriber) -> CloseCode:
+    """Run until the server asks to close the socket, or either direction raises."""
+    tasks: list[asyncio.Future[CloseCode]] = [
+        asyncio.create_task(_write_frames(socket, subscriber=subscriber)),
+        asyncio.create_task(_read_frames(socket, subscriber=subscriber)),
+        subscriber.close_request,
+    ]
+    try:
+        finished_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+        return finished_tasks.pop().result()
+    finally:
+        for task in tasks:
+            task.cancel()
+        await asyncio.gather(*tasks, return_exceptions=True)
+
+
+async def _write_frames(socket: WebSocket, *, subscriber: Subscriber) -> NoReturn:
+    while True:
+        await socket.send_text(await subscriber.frames.get())
+
+
+async def _read_frames(socket: WebSocket, *, subscriber: Subscriber) -> NoReturn:
+    while True:
+        PingFrame.model_validate_json(await _receive_payload(socket))
+        subscriber.send_frame(PongFrame().model_dump_json())
+
+
+async def _receive_payload(socket: WebSocket) -> str | bytes:
+    message = await socket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(message["code"])
+    return message.get("text") or message.get("bytes") or ""

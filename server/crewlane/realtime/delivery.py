@@ -1,0 +1,69 @@
+"""Reads the event log for the poll and for the sockets."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from crewlane.events.models import Event
+from crewlane.events.service import get_last_sequence, is_in_audience, list_events
+from crewlane.realtime.schemas import EventBatch, EventResponse
+from crewlane.workspaces.models import Membership
+
+MAX_BATCH_SIZE = 200
+
+
+@dataclass(frozen=True)
+class LogSegment:
+    """Consecutive events of a workspace, read once and then filtered for each member."""
+
+    events: Sequence[Event]
+    last_sequence: int
+    is_reset: bool = False
+
+    @property
+    def has_more(self) -> bool:
+        return len(self.events) == MAX_BATCH_SIZE
+
+
+async def read_log_segment(
+    session: AsyncSession, *, workspace_id: UUID, after_sequence: int | None
+) -> LogSegment:
+    last_sequence = await get_last_sequence(session, workspace_id=workspace_id)
+    if after_sequence == last_sequence:
+        return LogSegment(events=[], last_sequence=last_sequence)
+    if after_sequence is not None:
+        events = await list_events(
+            session, workspace_id=workspace_id, after_sequence=after_sequence, limit=MAX_BATCH_SIZE
+        )
+        # Sequences have no gaps, so any other first event means that the log was trimmed.
+        if events and events[0].sequence == after_sequence + 1:
+            return LogSegment(events=events, last_sequence=events[-1].sequence)
+    return LogSegment(events=[], last_sequence=last_sequence, is_reset=True)
+
+
+def build_event_batch(
+    segment: LogSegment, *, membership: Membership, after_sequence: int | None
+) -> EventBatch:
+    permissions = membership.permissions
+    return EventBatch(
+        items=[
+            EventResponse.model_validate(event)
+            for event in segment.events
+            if event.sequence > (after_sequence or 0)
+            and is_in_audience(event, user_id=membership.user_id, permissions=permissions)
+        ],
+        last_sequence=segment.last_sequence,
+        has_more=segment.has_more,
+        is_reset=segment.is_reset,
+    )
+
+
+async def read_event_batch(
+    session: AsyncSession, *, membership: Membership, after_sequence: int | None
+) -> EventBatch:
+    segment = await read_log_segment(
+        session, workspace_id=membership.workspace_id, after_sequence=after_sequence
+    )
+    return build_event_batch(segment, membership=membership, after_sequence=after_sequence)

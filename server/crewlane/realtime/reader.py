@@ -1,0 +1,68 @@
+import asyncio
+from contextlib import suppress
+from uuid import UUID
+
+import structlog
+
+from crewlane.realtime.delivery import build_event_batch, read_log_segment
+from crewlane.realtime.subscriber import CloseCode, Subscriber
+from crewlane.runtime import Runtime
+from crewlane.workspaces.access import filter_valid_user_session_ids, list_active_memberships
+
+READ_INTERVAL_SECONDS = 2
+
+logger = structlog.get_logger()
+
+
+class WorkspaceReader:
+    """Reads one workspace's log for all its sockets in this process, on a signal or a timer."""
+
+    def __init__(self, runtime: Runtime, workspace_id: UUID) -> None:
+        self.subscribers: set[Subscriber] = set()
+        self._runtime = runtime
+        self._workspace_id = workspace_id
+        self._read_request = asyncio.Event()
+
+    def request_read(self) -> None:
+        self._read_request.set()
+
+    async def read_while_subscribed(self) -> None:
+        while self.subscribers:
+            self._read_request.clear()
+            try:
+                await self._deliver_events()
+            except Exception:
+                # The cursors have not moved, so the next read delivers the same events.
+                logger.exception("event_read_failed", workspace_id=str(self._workspace_id))
+            with suppress(TimeoutError):
+                await asyncio.wait_for(self._read_request.wait(), READ_INTERVAL_SECONDS)
+
+    async def _deliver_events(self) -> None:
+        subscribers = list(self.subscribers)
+        async with self._runtime.begin_workspace_transaction(self._workspace_id) as session:
+            segment = await read_log_segment(
+                session,
+                workspace_id=self._workspace_id,
+                after_sequence=min(subscriber.last_sequence for subscriber in subscribers),
+            )
+            # Read after the events, so that nothing committed after a revocation is delivered.
+            memberships = await list_active_memberships(session, workspace_id=self._workspace_id)
+            valid_session_ids = await filter_valid_user_session_ids(
+                session, user_session_ids={subscriber.user_session_id for subscriber in subscribers}
+            )
+        memberships_by_user = {membership.user_id: membership for membership in memberships}
+        for subscriber in subscribers:
+            membership = memberships_by_user.get(subscriber.user_id)
+            if subscriber.user_session_id not in valid_session_ids:
+                subscriber.request_close(CloseCode.SESSION_EXPIRED)
+            elif membership is None:
+                subscriber.request_close(CloseCode.WORKSPACE_NOT_FOUND)
+            elif segment.is_reset or subscriber.last_sequence < segment.last_sequence:
+                batch = build_event_batch(
+                    segment, membership=membership, after_sequence=subscriber.last_sequence
+                )
+                subscriber.last_sequence = segment.last_sequence
+                if batch.items or batch.is_reset:
+                    subscriber.send_frame(batch.model_dump_json())
+        if segment.has_more:
+            self.request_read()

@@ -1,0 +1,62 @@
+import asyncio
+
+import pytest
+import uvicorn
+
+from crewlane.integrations.file_storage import DiskFileStorage
+from crewlane.integrations.services import Services
+from crewlane.main import create_app
+from dev.databases import create_temporary_database
+from dev.fakes import InMemoryTaskQueue
+from dev.processes import find_free_port
+from dev.settings import DevSettings
+from tests.support.api import Api
+from tests.support.fakes import InMemoryMailSender
+from tests.support.waiting import wait_until
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    with create_temporary_database(DevSettings().database_url) as database_url:
+        port = find_free_port()
+        yield DevSettings(
+            database_url=database_url,
+            file_storage_directory=tmp_path_factory.mktemp("files"),
+            port=port,
+            public_url=f"http://127.0.0.1:{port}",
+        )
+
+
+@pytest.fixture(scope="session")
+async def app(settings):
+    """The app, also served on loopback for WebSockets."""
+    services = Services(
+        file_storage=DiskFileStorage(settings.file_storage_directory),
+        mail_sender=InMemoryMailSender(),
+        task_queue=InMemoryTaskQueue(),
+    )
+    app = create_app(settings, services)
+    server = uvicorn.Server(uvicorn.Config(app, port=settings.port, log_config=None))
+    serve_task = asyncio.create_task(server.serve())
+    await wait_until(lambda: server.started)
+    yield app
+    server.should_exit = True
+    await serve_task
+
+
+@pytest.fixture
+def api(app):
+    app.state.runtime.services.task_queue.tasks.clear()
+    return Api(app)
+
+
+@pytest.fixture
+async def admin(api):
+    """The client of the creator of a new workspace."""
+    return await api.create_admin()
+
+
+@pytest.fixture
+async def member(api, admin):
+    """The client of a member of `admin`'s workspace who has no role."""
+    return await api.add_member(admin)
