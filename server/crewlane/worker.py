@@ -8,7 +8,6 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from contextlib import aclosing
 from datetime import timedelta
-from tempfile import TemporaryDirectory
 from uuid import UUID
 
 from celery import Celery
@@ -59,17 +58,17 @@ def create_worker(settings: Settings, services: Services) -> Celery:
 
 def run_worker(settings: Settings, services: Services) -> None:
     """Run tasks and the periodic schedule until the process is stopped."""
-    with TemporaryDirectory() as schedule_directory:
-        create_worker(settings, services).worker_main(
-            [
-                "--quiet",
-                "worker",
-                "--pool=threads",
-                f"--concurrency={WORKER_THREAD_COUNT}",
-                "--beat",
-                f"--schedule={schedule_directory}/schedule",
-                "--without-gossip",
-                "--without-mingle",
-                "--without-heartbeat",
-            ]
-        )
+    create_worker(settings, services).worker_main(
+        [
+            "--quiet",
+            "worker",
+            "--pool=threads",
+            f"--concurrency={WORKER_THREAD_COUNT}",
+            "--beat",
+            # The in-memory scheduler: each scan finds its due work in the database.
+            "--scheduler=celery.beat:Scheduler",
+            "--without-gossip",
+            "--without-mingle",
+            "--without-heartbeat",
+        ]
+    )

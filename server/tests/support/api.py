@@ -62,7 +62,9 @@ class Api:
     def create_client(self):
         # A client name of its own keeps each test clear of the per-address rate limits.
         transport = ASGITransport(self.app, client=(uuid4().hex, 0))
-        return UserClient(transport=transport, base_url=f"{self.runtime.settings.public_url}/api")
+        client = UserClient(transport=transport, base_url=f"{self.runtime.settings.public_url}/api")
+        client.runtime = self.runtime
+        return client
 
     async def create_user(self, display_name="Ada Admin"):
         """Sign in a new, verified user. It has no password, since argon2 is slow by design."""

@@ -1,4 +1,4 @@
-"""Create the role and the procedure behind row-level security."""
+"""Create the extensions, and the role and the procedure behind row-level security."""
 
 from alembic import op
 
@@ -7,6 +7,8 @@ down_revision = None
 
 
 def upgrade() -> None:
+    for extension_name in ("btree_gin", "btree_gist", "pg_trgm", "unaccent"):
+        op.execute(f"CREATE EXTENSION IF NOT EXISTS {extension_name}")
     # Roles are cluster-wide, so another database may have created this one, even concurrently.
     op.execute("""
         DO $$ BEGIN
