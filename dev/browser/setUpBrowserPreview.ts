@@ -1,0 +1,47 @@
+import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { browserFilePicker, browserFileSystem } from './browserFiles';
+import { copyText } from '../../src/services/feedback';
+import type { Services } from '../../src/services/services';
+
+const TOKEN_KEY = 'token';
+
+// Makes inputs behave as on a phone: no focus ring, and a multiline input grows with its text.
+const PREVIEW_CSS = `
+  input, textarea { outline: none }
+  textarea { field-sizing: content }
+  * { scrollbar-width: none }
+`;
+
+/** Returns the stand-ins that a browser needs. `?server=` names another API. */
+export function setUpBrowserPreview(): Partial<Services> {
+  document.head.append(
+    Object.assign(document.createElement('style'), { textContent: PREVIEW_CSS }),
+  );
+  const serverUrl = new URLSearchParams(location.search).get('server');
+  return {
+    ...(serverUrl && { serverUrl }),
+    DateTimePicker: BrowserDateTimePicker,
+    filePicker: browserFilePicker,
+    fileSystem: browserFileSystem,
+    connectivity: {
+      addListener(listener) {
+        const controller = new AbortController();
+        for (const type of ['online', 'offline']) {
+          addEventListener(type, () => listener(navigator.onLine), { signal: controller.signal });
+        }
+        listener(navigator.onLine);
+        return () => controller.abort();
+      },
+    },
+    shareSheet: {
+      shareFile: async ({ uri, name }) =>
+        Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
+      shareText: (text) => copyText(text, 'Copied'),
+    },
+    tokenStore: {
+      loadToken: async () => localStorage.getItem(TOKEN_KEY),
+      saveToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../config/theme';
+
+export default function Divider(): ReactNode {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({ divider: { height: 1, backgroundColor: colors.border } });

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
+
+import TextField, { type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Input, unknown, Output>;
+  name: FieldPath<Input>;
+}
+
+export default function FormTextField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Input, Output>): ReactNode {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          value={field.value ?? ''}
+          error={fieldState.error?.message}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          {...fieldProps}
+        />
+      )}
+    />
+  );
+}

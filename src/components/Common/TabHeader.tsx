@@ -1,0 +1,60 @@
+import { DrawerActions } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import Avatar from './Avatar';
+import HeaderBar from './HeaderBar';
+import Icon from './Icon';
+import { layout, sizes, spacing } from '../../config/theme';
+import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
+import { useCurrentUser, useWorkspace } from '../../hooks/Common/useSession';
+
+interface TabHeaderProps {
+  title: string;
+  /** Makes the title a picker, such as the board's project picker. */
+  onTitlePress?: () => void;
+  /** The tab's own action. */
+  children?: ReactNode;
+}
+
+export default function TabHeader({ title, onTitlePress, children }: TabHeaderProps): ReactNode {
+  const navigation = useAppNavigation();
+  const user = useCurrentUser();
+  const workspace = useWorkspace();
+  return (
+    <HeaderBar>
+      <Pressable
+        role={onTitlePress ? 'button' : 'heading'}
+        aria-label={`${title}, ${workspace.name}`}
+        onPress={onTitlePress}
+        style={({ pressed }) => [styles.titles, pressed && onTitlePress && layout.pressed]}
+      >
+        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          {workspace.name}
+        </AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="title" numberOfLines={1} style={layout.shrink}>
+            {title}
+          </AppText>
+          {onTitlePress && <Icon name="chevron-down" />}
+        </View>
+      </Pressable>
+      {children}
+      <Pressable
+        role="button"
+        aria-label="Account menu"
+        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+        style={({ pressed }) => [layout.center, styles.avatarButton, pressed && layout.pressed]}
+      >
+        <Avatar id={user.id} name={user.displayName} imageUrl={user.avatarUrl} size={32} />
+      </Pressable>
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  avatarButton: { width: sizes.minTouchTarget, height: sizes.minTouchTarget, marginRight: 6 },
+});

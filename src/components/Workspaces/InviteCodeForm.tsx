@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { inputPresets } from '../../config/inputs';
+import { colors, layout, spacing } from '../../config/theme';
+import { useAcceptInviteForm } from '../../hooks/Workspaces/useWorkspaceForms';
+import AppText from '../Common/AppText';
+import Button from '../Common/Button';
+import FieldError from '../Common/FieldError';
+import FormTextField from '../Common/FormTextField';
+
+export default function InviteCodeForm(): ReactNode {
+  const form = useAcceptInviteForm();
+  const errorMessage = form.formState.errors.code?.message;
+  return (
+    <View style={styles.panel}>
+      <View style={styles.titles}>
+        <AppText variant="headline">Have an invite code?</AppText>
+        <AppText variant="label" color="textMuted">
+          Codes have 8 characters and last 7 days.
+        </AppText>
+      </View>
+      <View style={layout.fieldRow}>
+        <FormTextField
+          control={form.control}
+          name="code"
+          label="Invite code"
+          isLabelHidden
+          placeholder="Enter code"
+          icon="key-outline"
+          error={undefined}
+          isInvalid={Boolean(errorMessage)}
+          {...inputPresets.code}
+          returnKeyType="go"
+          onSubmitEditing={form.submitForm}
+          style={layout.fill}
+        />
+        <Button
+          label="Accept invite"
+          variant="secondary"
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </View>
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  titles: { gap: spacing.xxs, marginBottom: spacing.xs },
+});

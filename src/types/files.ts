@@ -1,0 +1,7 @@
+/** A file on the phone. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mime: string;
+  sizeBytes: number;
+}

@@ -1,0 +1,3 @@
+export interface BoardOutboxPayloads {
+  'ticket.create': { projectId: string; title: string };
+}

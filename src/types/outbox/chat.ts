@@ -1,0 +1,3 @@
+export interface ChatOutboxPayloads {
+  'message.create': { channelId: string; body: string };
+}

@@ -1,0 +1,3 @@
+export type BoardRoutes = {
+  TicketDetail: { ticketId: string };
+};

@@ -1,0 +1,3 @@
+export type ChatRoutes = {
+  Channel: { channelId: string; messageId?: string };
+};

@@ -1,0 +1,4 @@
+export type DocumentRoutes = {
+  Documents: { folderId?: string } | undefined;
+  DocumentDetail: { documentId: string };
+};

@@ -1,0 +1,3 @@
+export type ImportRoutes = {
+  Import: { recordType: 'customer' | 'lead' | 'deal' | 'inventory_item' | 'ticket' };
+};

@@ -1,0 +1,3 @@
+export type MeetingRoutes = {
+  MeetingDetail: { meetingId: string };
+};

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import AuthLayout from '../../components/Auth/AuthLayout';
+import Button from '../../components/Common/Button';
+import FormTextField from '../../components/Common/FormTextField';
+import { getNextFieldProps, inputPresets } from '../../config/inputs';
+import { useSignInForm } from '../../hooks/Auth/useAuthForms';
+import type { ScreenProps } from '../../types/routes';
+
+export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const form = useSignInForm();
+  return (
+    <AuthLayout
+      title="Crewlane"
+      subtitle="Chat, projects and sales in one place"
+      footerPrompt="New to Crewlane?"
+      footerAction={{ label: 'Create account', onPress: () => navigation.navigate('SignUp') }}
+    >
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email"
+        {...inputPresets.email}
+        {...getNextFieldProps(() => form.setFocus('password'))}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label="Password"
+        {...inputPresets.currentPassword}
+        returnKeyType="go"
+        onSubmitEditing={form.submitForm}
+      />
+      <Button
+        label="Sign in"
+        variant="light"
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,24 @@
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import WebSocket from 'ws';
+
+import { shutDownPhone } from './phone';
+
+globalThis.WebSocket = WebSocket;
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// A query's garbage collection timer must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(() => {
+  // A real server updates the app at any time, and not only inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(shutDownPhone);
