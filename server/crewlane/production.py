@@ -6,6 +6,11 @@ from pydantic import ValidationError
 from crewlane.core.logging import configure_logging
 from crewlane.core.settings import Settings
 from crewlane.integrations.file_storage import DiskFileStorage
+from crewlane.integrations.identity import (
+    IdentityProvider,
+    create_apple_provider,
+    create_google_provider,
+)
 from crewlane.integrations.mail import SmtpMailSender
 from crewlane.integrations.services import Services
 from crewlane.integrations.task_queue import CeleryTaskQueue
@@ -20,10 +25,29 @@ def load_settings() -> Settings:
         raise SystemExit("\n".join(lines)) from None
 
 
+def create_identity_providers(settings: Settings) -> dict[str, IdentityProvider]:
+    providers: dict[str, IdentityProvider] = {}
+    if settings.google_client_id:
+        providers["google"] = create_google_provider(
+            client_id=settings.google_client_id,
+            client_secret=settings.google_client_secret.get_secret_value(),
+        )
+    if settings.apple_client_id:
+        providers["apple"] = create_apple_provider(
+            client_id=settings.apple_client_id,
+            team_id=settings.apple_team_id,
+            key_id=settings.apple_key_id,
+            private_key=settings.apple_private_key.get_secret_value(),
+        )
+    return providers
+
+
 def create_services(settings: Settings) -> Services:
     return Services(
         file_storage=DiskFileStorage(settings.file_storage_directory),
+        identity_providers=create_identity_providers(settings),
         mail_sender=SmtpMailSender(settings),
+        push_sender=None,
         task_queue=CeleryTaskQueue(settings),
     )
 

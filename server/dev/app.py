@@ -2,6 +2,8 @@
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from starlette.datastructures import Headers
+from starlette.types import ASGIApp, Receive, Scope, Send
 
 from crewlane.core.logging import configure_logging
 from crewlane.core.settings import Settings
@@ -9,22 +11,41 @@ from crewlane.integrations.file_storage import DiskFileStorage
 from crewlane.integrations.services import Services
 from crewlane.integrations.task_queue import CeleryTaskQueue
 from crewlane.main import create_app
-from dev.fakes import PrintingMailSender
+from dev.fakes import PrintingMailSender, PrintingPushSender
+from dev.openid_provider import MOUNT_PATH, LocalOpenIdProvider
 from dev.settings import DevSettings
+
+openid_provider = LocalOpenIdProvider()
 
 
 def create_dev_services(settings: Settings) -> Services:
     return Services(
         file_storage=DiskFileStorage(settings.file_storage_directory),
+        identity_providers=openid_provider.create_adapters(),
         mail_sender=PrintingMailSender(),
+        push_sender=PrintingPushSender(),
         task_queue=CeleryTaskQueue(settings),
     )
+
+
+def follow_request_host(app: ASGIApp, settings: Settings) -> ASGIApp:
+    """Build links on the caller's address, which differs for a simulator and a phone."""
+
+    async def handle_request(scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "http":
+            settings.public_url = f"http://{Headers(scope=scope)['host']}"
+        await app(scope, receive, send)
+
+    return handle_request
 
 
 def create_dev_app() -> FastAPI:
     settings = DevSettings()
     configure_logging(settings.log_level)
     app = create_app(settings, create_dev_services(settings))
+    app.mount(MOUNT_PATH, openid_provider.app)
+    if "public_url" not in settings.model_fields_set:
+        app.add_middleware(follow_request_host, settings)
     # Only the browser preview is cross-origin.
     app.add_middleware(
         CORSMiddleware,

@@ -16,9 +16,9 @@ class DevSettings(Settings):
     database_url: str = "postgresql://127.0.0.1:5432/crewlane_dev"
     redis_url: str = "redis://127.0.0.1:6379/0"
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
-    public_url: BaseUrl = Field(
-        default_factory=lambda data: f"http://{data['host']}:{data['port']}"
-    )
+    # Like Metro, the API listens on every interface so that a phone can reach it.
+    host: str = "0.0.0.0"
+    public_url: BaseUrl = Field(default_factory=lambda data: f"http://localhost:{data['port']}")
     file_storage_directory: Path = SERVER_DIRECTORY / "var" / "files"
     log_level: LogLevel = "WARNING"
     smtp_host: str = "127.0.0.1"

@@ -6,12 +6,14 @@ import uvicorn
 from crewlane.integrations.file_storage import DiskFileStorage
 from crewlane.integrations.services import Services
 from crewlane.main import create_app
+from dev.app import openid_provider
 from dev.databases import create_temporary_database
 from dev.fakes import InMemoryTaskQueue
+from dev.openid_provider import MOUNT_PATH
 from dev.processes import find_free_port
 from dev.settings import DevSettings
 from tests.support.api import Api
-from tests.support.fakes import InMemoryMailSender
+from tests.support.fakes import InMemoryMailSender, InMemoryPushSender
 from tests.support.waiting import wait_until
 
 
@@ -32,10 +34,13 @@ async def app(settings):
     """The app, also served on loopback for WebSockets."""
     services = Services(
         file_storage=DiskFileStorage(settings.file_storage_directory),
+        identity_providers=openid_provider.create_adapters(),
         mail_sender=InMemoryMailSender(),
+        push_sender=InMemoryPushSender(),
         task_queue=InMemoryTaskQueue(),
     )
     app = create_app(settings, services)
+    app.mount(MOUNT_PATH, openid_provider.app)
     server = uvicorn.Server(uvicorn.Config(app, port=settings.port, log_config=None))
     serve_task = asyncio.create_task(server.serve())
     await wait_until(lambda: server.started)

@@ -1,20 +1,12 @@
-from datetime import timedelta
-
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from crewlane.accounts.errors import EmailAlreadyRegisteredError, InvalidCredentialsError
-from crewlane.accounts.models import AuthProvider, PasswordCredential, User
-from crewlane.accounts.password_hashing import hash_password, verify_password
-from crewlane.accounts.schemas import SessionResponse, SignInRequest, SignUpRequest, UserResponse
+from crewlane.accounts.errors import EmailAlreadyRegisteredError
+from crewlane.accounts.models import AuthProvider, User
+from crewlane.accounts.schemas import SessionResponse, UserResponse
 from crewlane.accounts.sessions import start_user_session
 from crewlane.core.settings import Settings
-from crewlane.rate_limits.service import AttemptLimit, limit_failures
-from crewlane.runtime import Runtime
-
-PASSWORD_FAILURES_PER_EMAIL = AttemptLimit("password_per_email", 10, timedelta(minutes=15))
-PASSWORD_FAILURES_PER_ADDRESS = AttemptLimit("password_per_address", 100, timedelta(minutes=15))
 
 
 def get_avatar_url(user: User, *, settings: Settings) -> str | None:
@@ -48,41 +40,16 @@ async def create_user(
 ) -> User:
     user = User(email=email, display_name=display_name, auth_provider=auth_provider)
     session.add(user)
+    await flush_new_email(session)
+    return user
+
+
+async def flush_new_email(session: AsyncSession) -> None:
     try:
         await session.flush()
     except IntegrityError as error:
         raise EmailAlreadyRegisteredError("email belongs to an existing user") from error
-    return user
 
 
-async def create_password_user(session: AsyncSession, *, request: SignUpRequest) -> User:
-    password_hash = await hash_password(request.password)
-    user = await create_user(
-        session,
-        email=request.email,
-        display_name=request.display_name,
-        auth_provider=AuthProvider.PASSWORD,
-    )
-    session.add(PasswordCredential(user_id=user.id, password_hash=password_hash))
-    return user
-
-
-async def authenticate_with_password(
-    runtime: Runtime, *, request: SignInRequest, client_address: str
-) -> User:
-    limits = {
-        PASSWORD_FAILURES_PER_ADDRESS: client_address,
-        PASSWORD_FAILURES_PER_EMAIL: request.email,
-    }
-    statement = (
-        select(User, PasswordCredential.password_hash)
-        .join(PasswordCredential)
-        .where(User.email == request.email)
-    )
-    async with limit_failures(runtime, limits):
-        # A transaction of its own, so that no connection is held while argon2 runs.
-        async with runtime.begin_autonomous_transaction() as session:
-            user, password_hash = (await session.exec(statement)).first() or (None, None)
-        if not await verify_password(request.password, password_hash) or user is None:
-            raise InvalidCredentialsError("email and password match no credential")
-    return user
+async def lock_user(session: AsyncSession, *, user: User) -> None:
+    await session.refresh(user, with_for_update={"key_share": True})

@@ -2,15 +2,17 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlmodel import select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewlane.accounts.errors import ReauthenticationRequiredError
 from crewlane.accounts.models import User, UserSession
 from crewlane.core.clock import get_current_time
 from crewlane.core.errors import AuthenticationError
 from crewlane.core.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=180)
+FRESH_SIGN_IN_PERIOD = timedelta(minutes=10)
 TOKEN_ALGORITHM = "HS256"
 
 
@@ -44,6 +46,27 @@ async def get_user_session(session: AsyncSession, *, user_session_id: UUID) -> U
     if user_session is None:
         raise AuthenticationError(f"user_session_id={user_session_id} is revoked")
     return user_session
+
+
+async def require_fresh_sign_in(session: AsyncSession, *, user_session_id: UUID) -> None:
+    statement = select(UserSession.id).where(
+        UserSession.id == user_session_id,
+        UserSession.authenticated_at > get_current_time() - FRESH_SIGN_IN_PERIOD,
+    )
+    if (await session.exec(statement)).first() is None:
+        raise ReauthenticationRequiredError(f"user_session_id={user_session_id} is not fresh")
+
+
+def mark_freshly_signed_in(user_session: UserSession) -> None:
+    user_session.authenticated_at = get_current_time()
+
+
+async def revoke_other_sessions(session: AsyncSession, *, user_session: UserSession) -> None:
+    await session.exec(
+        delete(UserSession).where(
+            col(UserSession.user_id) == user_session.user_id, col(UserSession.id) != user_session.id
+        )
+    )
 
 
 def _load_signing_key(settings: Settings) -> jwt.Key:

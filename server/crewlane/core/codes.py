@@ -1,6 +1,7 @@
 """Codes that people read from a mail and type."""
 
 import secrets
+from hashlib import sha256
 
 CODE_LENGTH = 8
 # Without the look-alike characters 0, O, 1, I, L, 2, Z, 5, S, 8, B, U and V.
@@ -13,3 +14,7 @@ def generate_code() -> str:
 
 def normalize_code(typed_code: str) -> str:
     return "".join(character for character in typed_code.upper() if character.isalnum())
+
+
+def hash_code(code: str) -> str:
+    return sha256(code.encode()).hexdigest()

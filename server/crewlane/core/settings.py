@@ -4,6 +4,9 @@ from typing import Annotated, Literal
 from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+# The `scheme` in the app's app.config.ts.
+APP_URL_SCHEME = "com.crewlane.app"
+
 BaseUrl = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
 
 LogLevel = Literal["INFO", "WARNING", "ERROR"]
@@ -31,6 +34,13 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: str
+
+    google_client_id: str | None = None
+    google_client_secret: SecretStr = SecretStr("")
+    apple_client_id: str | None = None
+    apple_team_id: str = ""
+    apple_key_id: str = ""
+    apple_private_key: SecretStr = SecretStr("")
 
     # Comma-separated ICE server addresses.
     stun_urls: str = ""

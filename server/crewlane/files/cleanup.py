@@ -19,7 +19,10 @@ async def delete_files_if_unreferenced(
 async def delete_files(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
     """Delete the matching rows now, and their contents from the worker after the commit."""
     statement = delete(FileAsset).where(*conditions).returning(FileAsset)
-    files = (await session.exec(statement)).scalars().all()
+    queue_content_deletions(session, files=(await session.exec(statement)).scalars().all())
+
+
+def queue_content_deletions(session: AsyncSession, *, files: Collection[FileAsset]) -> None:
     keys = [file.storage_key for file in files]
     thumbnail_keys = [file.thumbnail_storage_key for file in files if file.width]
     queue_storage_deletions(session, storage_keys=keys + thumbnail_keys)

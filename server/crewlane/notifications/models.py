@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Index, String, UniqueConstraint, text
-from sqlmodel import Field
+from sqlmodel import Field, SQLModel
 
 from crewlane.core.models import WorkspaceRecord, WorkspaceRow, create_member_foreign_key
 from crewlane.core.record_types import RecordType
@@ -67,3 +67,10 @@ class NotificationPreferences(WorkspaceRow, table=True):
     user_id: UUID = Field(primary_key=True)
     muted_kinds: list[NotificationKind] = Field(default_factory=list, sa_type=ARRAY(String))
     is_mail_enabled: bool = True
+
+
+class PushToken(SQLModel, table=True):
+    __tablename__ = "push_tokens"
+
+    token: str = Field(primary_key=True)
+    user_session_id: UUID = Field(foreign_key="user_sessions.id", ondelete="CASCADE", index=True)

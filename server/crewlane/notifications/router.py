@@ -9,11 +9,12 @@ from crewlane.http.dependencies import (
     UnscopedSession,
     WorkspaceSession,
 )
-from crewlane.notifications import inbox, service
+from crewlane.notifications import inbox, push_tokens, service
 from crewlane.notifications.schemas import (
     NotificationPage,
     NotificationPreferencesBody,
     NotificationResponse,
+    PushTokenRegistration,
     UnreadCounts,
 )
 
@@ -74,3 +75,12 @@ async def save_notification_preferences(
 ) -> NotificationPreferencesBody:
     await inbox.save_preferences(session, membership=membership, request=request)
     return request
+
+
+@router.put("/push-token", status_code=204)
+async def register_push_token(
+    request: PushTokenRegistration, user_session: CurrentUserSession, session: UnscopedSession
+) -> None:
+    await push_tokens.register_push_token(
+        session, user_session_id=user_session.id, token=request.token
+    )

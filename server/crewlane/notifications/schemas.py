@@ -35,3 +35,7 @@ class NotificationPreferencesBody(ApiModel):
 
 class UnreadCounts(ApiModel):
     counts_by_workspace_id: dict[str, int]
+
+
+class PushTokenRegistration(ApiModel):
+    token: Annotated[str, Field(pattern=r"^[!-~]+$", max_length=1000, repr=False)]

@@ -10,6 +10,7 @@ from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.clock import get_current_time
+from crewlane.core.deferred_tasks import defer_task
 from crewlane.core.record_types import RecordType, get_readable_record_types
 from crewlane.events.models import EventType
 from crewlane.events.service import record_event
@@ -84,6 +85,7 @@ async def create_notification(
             record_id=notification_id,
             user_ids=[recipient_id],
         )
+        defer_task(session, "push_notification", workspace_id, recipient_id, notification_id)
 
 
 async def mark_notifications_read(

@@ -10,8 +10,8 @@ import time_machine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.accounts.models import User
+from crewlane.accounts.passwords import sign_up
 from crewlane.accounts.schemas import SignUpRequest
-from crewlane.accounts.service import create_password_user
 from crewlane.core.clock import get_current_time
 from crewlane.core.permissions import DashboardRole
 from crewlane.invites.acceptance import accept_invite
@@ -78,7 +78,7 @@ async def _create_account(runtime: Runtime, login: str) -> UUID:
         email=f"{login}@halden.example", password=DEMO_PASSWORD, display_name=PEOPLE[login][0]
     )
     async with runtime.begin_unscoped_transaction() as session:
-        user = await create_password_user(session, request=request)
+        user = await sign_up(session, runtime=runtime, request=request, client_address="127.0.0.1")
         user.email_verified_at = get_current_time()
         return user.id
 

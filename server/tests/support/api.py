@@ -31,6 +31,10 @@ class UserClient(AsyncClient):
         self.workspace_id = workspace_id
         self.headers["X-Workspace-Id"] = workspace_id
 
+    async def create_workspace(self, *, currency="USD", time_zone="UTC"):
+        body = {"name": "Ops", "currency": currency, "timeZone": time_zone}
+        self.use_workspace(read_json(await self.post("/workspaces", json=body))["id"])
+
     async def list_items(self, path, **params):
         """Return the items of every page of the list at `path`."""
         page = read_json(await self.get(path, params=params))
@@ -83,8 +87,7 @@ class Api:
 
     async def create_admin(self, *, currency="USD", time_zone="UTC", display_name="Ada Admin"):
         client = await self.create_user(display_name)
-        body = {"name": "Ops", "currency": currency, "timeZone": time_zone}
-        client.use_workspace(read_json(await client.post("/workspaces", json=body))["id"])
+        await client.create_workspace(currency=currency, time_zone=time_zone)
         return client
 
     async def add_member(self, admin, *, roles=(), is_admin=False, display_name="Ben Member"):

@@ -16,6 +16,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_attempt_counters")),
     )
     op.create_table(
+        "mailed_codes",
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "password_reset",
+                "email_verification",
+                name="code_purpose",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", "purpose", name=op.f("pk_mailed_codes")),
+    )
+    op.create_table(
         "outgoing_mail",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -29,11 +48,57 @@ def upgrade() -> None:
         op.f("ix_outgoing_mail_next_attempt_at"), "outgoing_mail", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "provider_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum(
+                "google",
+                "apple",
+                name="provider_name",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("provider_state", sa.String(), nullable=True),
+        sa.Column("nonce", sa.String(), nullable=False),
+        sa.Column("app_state", sa.String(), nullable=False),
+        sa.Column("code_challenge", sa.String(), nullable=False),
+        sa.Column("app_code_hash", sa.String(), nullable=True),
+        sa.Column("identity_json", sa.String(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_attempts")),
+        sa.UniqueConstraint("app_code_hash", name=op.f("uq_provider_attempts_app_code_hash")),
+        sa.UniqueConstraint("provider_state", name=op.f("uq_provider_attempts_provider_state")),
+    )
+    op.create_table(
         "storage_deletions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("storage_key", sa.String(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_storage_deletions")),
+    )
+    op.create_table(
+        "token_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum(
+                "google",
+                "apple",
+                name="provider_name",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("refresh_token", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_token_revocations")),
     )
     op.create_table(
         "users",
@@ -61,6 +126,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("avatar_id", name=op.f("uq_users_avatar_id")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_table(
+        "identities",
+        sa.Column(
+            "provider",
+            sa.Enum(
+                "google",
+                "apple",
+                name="provider_name",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_identities_user_id")),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_identities")),
+    )
+    op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
     op.create_table(
         "password_credentials",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -158,6 +244,21 @@ def upgrade() -> None:
     )
     op.execute("CALL isolate_workspace_table('memberships')")
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "push_tokens",
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column("user_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_tokens_user_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(
+        op.f("ix_push_tokens_user_session_id"), "push_tokens", ["user_session_id"], unique=False
+    )
     op.create_table(
         "file_assets",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),

@@ -17,6 +17,6 @@ def upgrade() -> None:
         op.execute(f"CREATE POLICY workspace_isolation ON {table_name} USING ({condition})")
         op.execute(f"GRANT SELECT ON {table_name} TO crewlane_workspace")
     op.execute("GRANT UPDATE ON workspaces TO crewlane_workspace")
-    # Without a policy, so that a revoked session can be told from a missing membership.
-    op.execute("GRANT SELECT (id, user_id, expires_at) ON user_sessions TO crewlane_workspace")
+    # No policy, so that a revoked session differs from a missing membership. It holds no secret.
+    op.execute("GRANT SELECT ON user_sessions TO crewlane_workspace")
     op.execute("GRANT INSERT ON outgoing_mail, storage_deletions TO crewlane_workspace")

@@ -1,6 +1,9 @@
 from tests.notifications.support import notify_member
 
-UNSCOPED_OPERATIONS = {"count_unread_notifications": "filters by the session's user"}
+UNSCOPED_OPERATIONS = {
+    "count_unread_notifications": "filters by the session's user",
+    "register_push_token": "concerns the caller's own session",
+}
 
 
 async def create_notification_id(client):

@@ -5,6 +5,8 @@ UNSCOPED_OPERATIONS = {
     "get_readiness": "returns no data",
     "get_region_options": "returns static data",
     "list_workspaces": "filters by the session's user",
+    "list_deleted_workspaces": "filters by the session's user",
+    "restore_workspace": "requires that the session's user is its admin",
     "create_workspace": "takes no id",
     "accept_invite": "the code is the credential",
     "download_file": "the signed token names the workspace and the user",
@@ -74,3 +76,7 @@ async def build_upload_file_request(caller, foreign):
 async def build_get_file_request(caller, foreign):
     file = await foreign.upload_file()
     return caller.build_request("GET", f"/files/{file['id']}")
+
+
+async def build_delete_workspace_request(caller, foreign):
+    return caller.build_request("DELETE", "/workspace")
