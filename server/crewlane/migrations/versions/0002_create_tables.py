@@ -215,6 +215,30 @@ def upgrade() -> None:
     )
     op.execute("CALL isolate_workspace_table('events')")
     op.create_table(
+        "inventory_categories",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_inventory_categories_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_inventory_categories")),
+        sa.UniqueConstraint(
+            "workspace_id", "id", "name", name=op.f("uq_inventory_categories_workspace_id_id_name")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('inventory_categories')")
+    op.create_index(
+        "uq_inventory_categories_name",
+        "inventory_categories",
+        ["workspace_id", sa.literal_column("lower(name)")],
+        unique=True,
+    )
+    op.create_table(
         "memberships",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -284,6 +308,60 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_file_assets")),
     )
     op.execute("CALL isolate_workspace_table('file_assets')")
+    op.create_table(
+        "inventory_items",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=False),
+        sa.Column("category_name", sa.String(), nullable=False),
+        sa.Column("sku", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("reorder_level", sa.Integer(), nullable=False),
+        sa.Column("unit", sa.String(), nullable=False),
+        sa.Column("sale_price", sa.Numeric(precision=14, scale=2), nullable=True),
+        sa.Column("tax_pct", sa.Numeric(precision=6, scale=3), nullable=True),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("quantity >= 0", name=op.f("ck_inventory_items_quantity")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "category_id", "category_name"],
+            [
+                "inventory_categories.workspace_id",
+                "inventory_categories.id",
+                "inventory_categories.name",
+            ],
+            name=op.f("fk_inventory_items_workspace_id_category_id_category_name"),
+            onupdate="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_inventory_items_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_inventory_items")),
+    )
+    op.execute("CALL isolate_workspace_table('inventory_items')")
+    op.create_index(
+        "ix_inventory_items_list",
+        "inventory_items",
+        ["workspace_id", "is_archived", "category_name", "name", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_inventory_items_low_stock",
+        "inventory_items",
+        ["workspace_id", "is_archived", "category_name", "name", "id"],
+        unique=False,
+        postgresql_where=sa.text("quantity <= reorder_level"),
+    )
+    op.create_index(
+        "uq_inventory_items_sku",
+        "inventory_items",
+        ["workspace_id", sa.literal_column("lower(sku)")],
+        unique=True,
+    )
     op.create_table(
         "invites",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -395,4 +473,88 @@ def upgrade() -> None:
         ["recipient_id", "workspace_id"],
         unique=False,
         postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
+        "stock_commitments",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "item_id"],
+            ["inventory_items.workspace_id", "inventory_items.id"],
+            name=op.f("fk_stock_commitments_workspace_id_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_stock_commitments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "source_id", "item_id", name=op.f("pk_stock_commitments")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('stock_commitments')")
+    op.create_index(
+        "ix_stock_commitments_item", "stock_commitments", ["workspace_id", "item_id"], unique=False
+    )
+    op.create_table(
+        "stock_movements",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "opening",
+                "received",
+                "removed",
+                "counted",
+                "delivered",
+                name="movement_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("quantity_change", sa.Integer(), nullable=False),
+        sa.Column("quantity_after", sa.Integer(), nullable=False),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_stock_movements_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "item_id"],
+            ["inventory_items.workspace_id", "inventory_items.id"],
+            name=op.f("fk_stock_movements_workspace_id_item_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_stock_movements_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_stock_movements")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "item_id",
+            "client_id",
+            name=op.f("uq_stock_movements_workspace_id_item_id_client_id"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('stock_movements')")
+    op.create_index(
+        "ix_stock_movements_history",
+        "stock_movements",
+        ["workspace_id", "item_id", "created_at", "id"],
+        unique=False,
     )
