@@ -5,13 +5,14 @@ from contextlib import suppress
 from typing import NoReturn
 
 from fastapi import WebSocket, WebSocketDisconnect
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 
 from crewlane.accounts.sessions import decode_session_token
 from crewlane.core.errors import AuthenticationError
+from crewlane.realtime.client_frames import handle_client_frame, maintain_huddle_presence
 from crewlane.realtime.delivery import read_event_batch
 from crewlane.realtime.hub import EventHub
-from crewlane.realtime.schemas import AuthenticateFrame, PingFrame, PongFrame
+from crewlane.realtime.schemas import AuthenticateFrame, ClientFrame
 from crewlane.realtime.subscriber import CloseCode, Subscriber
 from crewlane.runtime import Runtime
 from crewlane.workspaces.access import authenticate_member
@@ -19,6 +20,7 @@ from crewlane.workspaces.errors import WorkspaceNotFoundError
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_TIMEOUT_SECONDS = 5
+CLIENT_FRAME_ADAPTER: TypeAdapter[ClientFrame] = TypeAdapter(ClientFrame)
 
 
 async def serve_socket(socket: WebSocket, *, runtime: Runtime, hub: EventHub) -> None:
@@ -26,7 +28,7 @@ async def serve_socket(socket: WebSocket, *, runtime: Runtime, hub: EventHub) ->
     try:
         subscriber = await _authenticate_and_catch_up(socket, runtime=runtime)
         with hub.register_subscriber(subscriber):
-            close_code = await _exchange_frames(socket, subscriber=subscriber)
+            close_code = await _exchange_frames(socket, runtime=runtime, subscriber=subscriber)
     except WebSocketDisconnect:
         return
     except AuthenticationError:
@@ -52,18 +54,23 @@ async def _authenticate_and_catch_up(socket: WebSocket, *, runtime: Runtime) -> 
             membership = await authenticate_member(
                 session, workspace_id=frame.workspace_id, user_session_id=user_session_id
             )
-            batch = await read_event_batch(session, membership=membership, after_sequence=cursor)
+            batch = await read_event_batch(
+                session, settings=runtime.settings, membership=membership, after_sequence=cursor
+            )
         await socket.send_text(batch.model_dump_json())
         cursor = batch.last_sequence
         if not batch.has_more:
             return Subscriber(frame.workspace_id, membership.user_id, user_session_id, cursor)
 
 
-async def _exchange_frames(socket: WebSocket, *, subscriber: Subscriber) -> CloseCode:
+async def _exchange_frames(
+    socket: WebSocket, *, runtime: Runtime, subscriber: Subscriber
+) -> CloseCode:
     """Run until the server asks to close the socket, or either direction raises."""
     tasks: list[asyncio.Future[CloseCode]] = [
         asyncio.create_task(_write_frames(socket, subscriber=subscriber)),
-        asyncio.create_task(_read_frames(socket, subscriber=subscriber)),
+        asyncio.create_task(_read_frames(socket, runtime=runtime, subscriber=subscriber)),
+        asyncio.create_task(maintain_huddle_presence(runtime=runtime, subscriber=subscriber)),
         subscriber.close_request,
     ]
     try:
@@ -80,10 +87,11 @@ async def _write_frames(socket: WebSocket, *, subscriber: Subscriber) -> NoRetur
         await socket.send_text(await subscriber.frames.get())
 
 
-async def _read_frames(socket: WebSocket, *, subscriber: Subscriber) -> NoReturn:
+async def _read_frames(socket: WebSocket, *, runtime: Runtime, subscriber: Subscriber) -> NoReturn:
     while True:
-        PingFrame.model_validate_json(await _receive_payload(socket))
-        subscriber.send_frame(PongFrame().model_dump_json())
+        frame = CLIENT_FRAME_ADAPTER.validate_json(await _receive_payload(socket))
+        # Shielded because cancelling a statement discards its pooled connection.
+        await asyncio.shield(handle_client_frame(frame, runtime=runtime, subscriber=subscriber))
 
 
 async def _receive_payload(socket: WebSocket) -> str | bytes:

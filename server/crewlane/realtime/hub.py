@@ -7,7 +7,9 @@ import structlog
 from redis.exceptions import RedisError
 
 from crewlane.events.service import EVENT_SIGNAL_CHANNEL
+from crewlane.realtime.client_frames import FRAME_RELAY_CHANNEL
 from crewlane.realtime.reader import WorkspaceReader
+from crewlane.realtime.schemas import RelayedFrame
 from crewlane.realtime.subscriber import Subscriber
 from crewlane.runtime import Runtime
 
@@ -40,7 +42,7 @@ class EventHub:
                 reader.request_read()
 
     async def listen_for_signals(self) -> None:
-        """Wake a reader as soon as any process commits an event. Runs until cancelled."""
+        """Act on the event signals and relayed frames of every process. Runs until cancelled."""
         while True:
             try:
                 await self._receive_signals()
@@ -50,11 +52,23 @@ class EventHub:
 
     async def _receive_signals(self) -> None:
         async with self._runtime.redis.pubsub(ignore_subscribe_messages=True) as subscription:
-            await subscription.subscribe(EVENT_SIGNAL_CHANNEL)
+            await subscription.subscribe(EVENT_SIGNAL_CHANNEL, FRAME_RELAY_CHANNEL)
             while True:
                 message = await subscription.get_message(timeout=RECEIVE_TIMEOUT_SECONDS)
-                if message and (reader := self._readers.get(UUID(message["data"]))):
+                if message is None:
+                    continue
+                if message["channel"] == FRAME_RELAY_CHANNEL:
+                    self._deliver_frame(RelayedFrame.model_validate_json(message["data"]))
+                elif reader := self._readers.get(UUID(message["data"])):
                     reader.request_read()
+
+    def _deliver_frame(self, frame: RelayedFrame) -> None:
+        reader = self._readers.get(frame.workspace_id)
+        for subscriber in reader.subscribers if reader else ():
+            if frame.is_addressed_to(
+                user_id=subscriber.user_id, user_session_id=subscriber.user_session_id
+            ):
+                subscriber.send_frame(frame.payload)
 
     def _start_reader(self, workspace_id: UUID) -> WorkspaceReader:
         reader = self._readers[workspace_id] = WorkspaceReader(self._runtime, workspace_id)

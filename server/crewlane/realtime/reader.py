@@ -59,7 +59,10 @@ class WorkspaceReader:
                 subscriber.request_close(CloseCode.WORKSPACE_NOT_FOUND)
             elif segment.is_reset or subscriber.last_sequence < segment.last_sequence:
                 batch = build_event_batch(
-                    segment, membership=membership, after_sequence=subscriber.last_sequence
+                    segment,
+                    settings=self._runtime.settings,
+                    membership=membership,
+                    after_sequence=subscriber.last_sequence,
                 )
                 subscriber.last_sequence = segment.last_sequence
                 if batch.items or batch.is_reset:

@@ -14,9 +14,12 @@ router = APIRouter(tags=["events"])
 async def list_events(
     membership: CurrentMembership,
     session: WorkspaceSession,
+    runtime: CurrentRuntime,
     after_sequence: Annotated[SequenceNumber | None, Query(alias="afterSequence")] = None,
 ) -> EventBatch:
-    return await read_event_batch(session, membership=membership, after_sequence=after_sequence)
+    return await read_event_batch(
+        session, settings=runtime.settings, membership=membership, after_sequence=after_sequence
+    )
 
 
 @router.websocket("/events/socket")

@@ -23,6 +23,9 @@ class Subscriber:
     user_id: UUID
     user_session_id: UUID
     last_sequence: int
+    huddle_participant_id: UUID | None = None
+    # The `time.monotonic()` value before which typing frames are dropped.
+    next_typing_time: float = 0
     frames: asyncio.Queue[str] = field(default_factory=lambda: asyncio.Queue(MAX_QUEUED_FRAMES))
     close_request: asyncio.Future[CloseCode] = field(default_factory=asyncio.Future)
 

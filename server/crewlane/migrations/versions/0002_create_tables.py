@@ -284,6 +284,42 @@ def upgrade() -> None:
         op.f("ix_push_tokens_user_session_id"), "push_tokens", ["user_session_id"], unique=False
     )
     op.create_table(
+        "channels",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("topic", sa.String(), nullable=False),
+        sa.Column("is_private", sa.Boolean(), nullable=False),
+        sa.Column("direct_key", sa.String(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_message_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_channels_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_channels_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_channels")),
+        sa.UniqueConstraint(
+            "workspace_id", "direct_key", name=op.f("uq_channels_workspace_id_direct_key")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('channels')")
+    op.create_index(
+        "uq_channels_name",
+        "channels",
+        ["workspace_id", sa.literal_column("lower(name)")],
+        unique=True,
+        postgresql_where=sa.text("direct_key IS NULL"),
+    )
+    op.create_table(
         "file_assets",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -389,6 +425,32 @@ def upgrade() -> None:
     )
     op.execute("CALL isolate_workspace_table('invites')")
     op.create_table(
+        "member_blocks",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "blocked_user_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_member_blocks_workspace_id_blocked_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "user_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_member_blocks_workspace_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_member_blocks_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "user_id", "blocked_user_id", name=op.f("pk_member_blocks")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('member_blocks')")
+    op.create_table(
         "notification_preferences",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -475,6 +537,143 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "channel_members",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "channel_id"],
+            ["channels.workspace_id", "channels.id"],
+            name=op.f("fk_channel_members_workspace_id_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "user_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_channel_members_workspace_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_channel_members_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "channel_id", "user_id", name=op.f("pk_channel_members")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('channel_members')")
+    op.create_index(
+        "ix_channel_members_user", "channel_members", ["workspace_id", "user_id"], unique=False
+    )
+    op.create_table(
+        "channel_read_states",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_number", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "channel_id"],
+            ["channels.workspace_id", "channels.id"],
+            name=op.f("fk_channel_read_states_workspace_id_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "user_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_channel_read_states_workspace_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_channel_read_states_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "channel_id", "user_id", name=op.f("pk_channel_read_states")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('channel_read_states')")
+    op.create_table(
+        "messages",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text",
+                "huddle",
+                name="message_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("attachment_count", sa.Integer(), nullable=False),
+        sa.Column("card_type", sa.String(), nullable=True),
+        sa.Column("card_id", sa.Uuid(), nullable=True),
+        sa.Column("huddle_duration_seconds", sa.Integer(), nullable=True),
+        sa.Column("reply_count", sa.Integer(), nullable=False),
+        sa.Column("reply_user_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("last_reply_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "author_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_messages_workspace_id_author_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "channel_id"],
+            ["channels.workspace_id", "channels.id"],
+            name=op.f("fk_messages_workspace_id_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "thread_id"],
+            ["messages.workspace_id", "messages.id"],
+            name=op.f("fk_messages_workspace_id_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_messages_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "author_id",
+            "client_id",
+            name=op.f("uq_messages_workspace_id_author_id_client_id"),
+        ),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "channel_id",
+            "number",
+            name=op.f("uq_messages_workspace_id_channel_id_number"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('messages')")
+    op.create_index(
+        "ix_messages_thread",
+        "messages",
+        ["workspace_id", "thread_id", "number"],
+        unique=False,
+        postgresql_where=sa.text("thread_id IS NOT NULL"),
+    )
+    op.create_table(
         "stock_commitments",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("source_id", sa.Uuid(), nullable=False),
@@ -558,3 +757,226 @@ def upgrade() -> None:
         ["workspace_id", "item_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "huddles",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("started_by", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "channel_id"],
+            ["channels.workspace_id", "channels.id"],
+            name=op.f("fk_huddles_workspace_id_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "message_id"],
+            ["messages.workspace_id", "messages.id"],
+            name=op.f("fk_huddles_workspace_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "started_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_huddles_workspace_id_started_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_huddles_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_huddles")),
+        sa.UniqueConstraint(
+            "workspace_id", "message_id", name=op.f("uq_huddles_workspace_id_message_id")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('huddles')")
+    op.create_index(
+        "uq_huddles_live",
+        "huddles",
+        ["workspace_id", "channel_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
+        "message_attachments",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("message_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_message_attachments_workspace_id_file_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "message_id"],
+            ["messages.workspace_id", "messages.id"],
+            name=op.f("fk_message_attachments_workspace_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_message_attachments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "message_id", "position", name=op.f("pk_message_attachments")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('message_attachments')")
+    op.create_index(
+        "ix_message_attachments_channel",
+        "message_attachments",
+        ["workspace_id", "channel_id", "message_number", "position"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_message_attachments_file",
+        "message_attachments",
+        ["workspace_id", "file_id"],
+        unique=False,
+    )
+    op.create_table(
+        "message_mentions",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("message_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "message_id"],
+            ["messages.workspace_id", "messages.id"],
+            name=op.f("fk_message_mentions_workspace_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "user_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_message_mentions_workspace_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_message_mentions_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "message_id", "user_id", name=op.f("pk_message_mentions")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('message_mentions')")
+    op.create_index(
+        "ix_message_mentions_unread",
+        "message_mentions",
+        ["workspace_id", "user_id", "channel_id", "message_number"],
+        unique=False,
+    )
+    op.create_table(
+        "message_reports",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "message_id"],
+            ["messages.workspace_id", "messages.id"],
+            name=op.f("fk_message_reports_workspace_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "reporter_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_message_reports_workspace_id_reporter_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_message_reports_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_message_reports")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "message_id",
+            "reporter_id",
+            name=op.f("uq_message_reports_workspace_id_message_id_reporter_id"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('message_reports')")
+    op.create_table(
+        "reactions",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "message_id"],
+            ["messages.workspace_id", "messages.id"],
+            name=op.f("fk_reactions_workspace_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "user_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_reactions_workspace_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_reactions_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "message_id", "user_id", "emoji", name=op.f("pk_reactions")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('reactions')")
+    op.create_table(
+        "huddle_participants",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("huddle_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("user_session_id", sa.Uuid(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_camera_on", sa.Boolean(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "huddle_id"],
+            ["huddles.workspace_id", "huddles.id"],
+            name=op.f("fk_huddle_participants_workspace_id_huddle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "user_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_huddle_participants_workspace_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_huddle_participants_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_huddle_participants")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "huddle_id",
+            "user_id",
+            name=op.f("uq_huddle_participants_workspace_id_huddle_id_user_id"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('huddle_participants')")
