@@ -14,6 +14,7 @@ const services: Services = {
   ...deviceServices,
   serverUrl: environment.serverUrl,
   crashReporter: createCrashReporter(environment.hasCrashlytics),
+  push: null,
 };
 
 registerRootComponent(() => createElement(App, { services }));

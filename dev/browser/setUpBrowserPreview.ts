@@ -1,3 +1,4 @@
+import { createHeadlessAuthBrowser } from '../headlessAuthBrowser';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserFilePicker, browserFileSystem } from './browserFiles';
 import { copyText } from '../../src/services/feedback';
@@ -20,6 +21,7 @@ export function setUpBrowserPreview(): Partial<Services> {
   const serverUrl = new URLSearchParams(location.search).get('server');
   return {
     ...(serverUrl && { serverUrl }),
+    authBrowser: createHeadlessAuthBrowser(() => prompt('Sign in as', 'robin@halden.example')),
     DateTimePicker: BrowserDateTimePicker,
     filePicker: browserFilePicker,
     fileSystem: browserFileSystem,

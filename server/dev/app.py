@@ -1,7 +1,10 @@
 """The development entry point: the production app with stand-ins for outside services."""
 
+from pathlib import Path
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.staticfiles import StaticFiles
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Receive, Scope, Send
 
@@ -18,11 +21,17 @@ from dev.settings import DevSettings
 openid_provider = LocalOpenIdProvider()
 
 
+def get_mailbox_directory(settings: Settings) -> Path:
+    directory = settings.file_storage_directory / "mailbox"
+    directory.mkdir(parents=True, exist_ok=True)
+    return directory
+
+
 def create_dev_services(settings: Settings) -> Services:
     return Services(
         file_storage=DiskFileStorage(settings.file_storage_directory),
         identity_providers=openid_provider.create_adapters(),
-        mail_sender=PrintingMailSender(),
+        mail_sender=PrintingMailSender(get_mailbox_directory(settings)),
         push_sender=PrintingPushSender(),
         task_queue=CeleryTaskQueue(settings),
     )
@@ -43,7 +52,9 @@ def create_dev_app() -> FastAPI:
     settings = DevSettings()
     configure_logging(settings.log_level)
     app = create_app(settings, create_dev_services(settings))
+    app.mount("/dev/mailbox", StaticFiles(directory=get_mailbox_directory(settings)))
     app.mount(MOUNT_PATH, openid_provider.app)
+    app.get("/dev/headless-consent", include_in_schema=False)(openid_provider.give_headless_consent)
     if "public_url" not in settings.model_fields_set:
         app.add_middleware(follow_request_host, settings)
     # Only the browser preview is cross-origin.

@@ -1,5 +1,7 @@
 from collections import deque
 from email.message import EmailMessage
+from pathlib import Path
+from urllib.parse import quote
 
 from crewlane.core.deferred_tasks import DeferredTask
 from crewlane.core.settings import APP_URL_SCHEME
@@ -7,9 +9,15 @@ from crewlane.integrations.push import PushMessage
 
 
 class PrintingMailSender:
+    """Prints each mail, and keeps each recipient's latest as `<address>.html`."""
+
+    def __init__(self, mailbox_directory: Path) -> None:
+        self._mailbox_directory = mailbox_directory
+
     async def send_message(self, message: EmailMessage) -> None:
-        body = message.get_body(preferencelist=["plain"])
-        text = body.get_content() if body else ""
+        text, html = (_get_body_text(message, subtype) for subtype in ("plain", "html"))
+        file_name = f"{quote(message['To'], safe='@')}.html"
+        (self._mailbox_directory / file_name).write_text(html, encoding="utf-8")
         print(f"--- Mail to {message['To']}: {message['Subject']}\n{text}", flush=True)
 
 
@@ -25,3 +33,8 @@ class InMemoryTaskQueue:
 
     def enqueue_task(self, task: DeferredTask) -> None:
         self.tasks.append(task)
+
+
+def _get_body_text(message: EmailMessage, subtype: str) -> str:
+    body = message.get_body([subtype])
+    return str(body.get_content()) if body else ""

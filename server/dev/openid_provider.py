@@ -19,6 +19,10 @@ from joserfc import jwt
 from joserfc.jwk import ECKey, KeySet, RSAKey
 from pydantic import BaseModel
 
+from crewlane.accounts.models import ProviderName
+from crewlane.accounts.provider_attempts import complete_attempt
+from crewlane.accounts.schemas import ProviderCallback
+from crewlane.http.dependencies import CurrentRuntime
 from crewlane.integrations.identity import (
     APPLE_ISSUER,
     OpenIdProvider,
@@ -89,6 +93,19 @@ class LocalOpenIdProvider:
             for name, adapter in adapters.items()
         }
 
+    def issue_code(self, provider: str, consent: Consent) -> str:
+        code = secrets.token_urlsafe()
+        self.claims_by_code[code] = _build_claims(provider, consent)
+        return code
+
+    async def give_headless_consent(
+        self, consent: Annotated[Consent, Query()], runtime: CurrentRuntime
+    ) -> str:
+        """Return the app address that consenting would redirect to."""
+        provider = ProviderName(consent.redirect_uri.split("/")[-2])
+        callback = ProviderCallback(state=consent.state, code=self.issue_code(provider, consent))
+        return await complete_attempt(runtime, provider=provider, callback=callback)
+
     async def _show_consent_page(
         self, request: Request, provider: str, parameters: Annotated[AuthorizationRequest, Query()]
     ) -> Response:
@@ -102,8 +119,7 @@ class LocalOpenIdProvider:
         if consent.is_cancelled:
             fields["error"] = "user_cancelled_authorize" if provider == "apple" else "access_denied"
         else:
-            fields["code"] = secrets.token_urlsafe()
-            self.claims_by_code[fields["code"]] = _build_claims(provider, consent)
+            fields["code"] = self.issue_code(provider, consent)
         if provider == "google":
             return RedirectResponse(f"{consent.redirect_uri}?{urlencode(fields)}", 303)
         first_name, _, last_name = consent.name.partition(" ")

@@ -1,5 +1,8 @@
 import Constants from 'expo-constants';
 
+/** The `scheme` in app.config.ts. */
+export const APP_URL_PREFIX = 'com.crewlane.app://';
+
 interface BuildSettings {
   serverUrl?: string;
   privacyUrl?: string;

@@ -10,11 +10,20 @@ import Divider from '../components/Common/Divider';
 import Icon from '../components/Common/Icon';
 import ListRow from '../components/Common/ListRow';
 import SectionHeader from '../components/Common/SectionHeader';
+import WorkspaceUnreadBadge from '../components/Notifications/WorkspaceUnreadBadge';
 import { colors, layout, spacing } from '../config/theme';
 import { useDisclosure } from '../hooks/Common/useDisclosure';
 import { useCurrentUser, useWorkspace } from '../hooks/Common/useSession';
 import { closeWorkspace, openWorkspace, useSessionStore } from '../stores/sessionStore';
+import type { IconName } from '../types/icons';
+import type { AppRoutes } from '../types/routes';
 import { formatRoles } from '../utils/roles';
+
+const SETTINGS_ROWS: { screen: keyof AppRoutes; title: string; icon: IconName }[] = [
+  { screen: 'Profile', title: 'Profile', icon: 'account-outline' },
+  { screen: 'NotificationSettings', title: 'Notifications', icon: 'bell-outline' },
+  { screen: 'Account', title: 'Account', icon: 'shield-account-outline' },
+];
 
 export default function AccountDrawer({ navigation }: DrawerContentComponentProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -23,6 +32,12 @@ export default function AccountDrawer({ navigation }: DrawerContentComponentProp
   const currentWorkspaceId = useWorkspace().id;
   const workspaces = useSessionStore((state) => state.workspaces);
   const signOutDialog = useDisclosure();
+
+  function handleOpenScreen(screen: string): void {
+    navigation.closeDrawer();
+    navigation.navigate('Workspace', { screen });
+  }
+
   return (
     <View aria-hidden={!isOpen} style={layout.fill}>
       <View style={[styles.profile, { paddingTop: insets.top + spacing.lg }]}>
@@ -47,7 +62,13 @@ export default function AccountDrawer({ navigation }: DrawerContentComponentProp
               subtitle={formatRoles(workspace)}
               aria-selected={isCurrent}
               leading={<Avatar id={workspace.id} name={workspace.name} size={40} shape="tile" />}
-              trailing={isCurrent && <Icon name="check" color="accent" />}
+              trailing={
+                isCurrent ? (
+                  <Icon name="check" color="accent" />
+                ) : (
+                  <WorkspaceUnreadBadge workspaceId={workspace.id} />
+                )
+              }
               onPress={() => (isCurrent ? navigation.closeDrawer() : openWorkspace(workspace))}
             />
           );
@@ -58,6 +79,10 @@ export default function AccountDrawer({ navigation }: DrawerContentComponentProp
           color="accentText"
           onPress={closeWorkspace}
         />
+        <Divider />
+        {SETTINGS_ROWS.map(({ screen, ...rowProps }) => (
+          <ListRow key={screen} {...rowProps} onPress={() => handleOpenScreen(screen)} />
+        ))}
         <Divider />
         <ListRow title="Sign out" icon="logout" color="danger" onPress={signOutDialog.open} />
       </ScrollView>

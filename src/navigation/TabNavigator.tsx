@@ -2,6 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import TabBar from './TabBar';
+import {
+  useNotificationToasts,
+  useTappedNotification,
+} from '../hooks/Notifications/useNotificationDelivery';
 import type { TabRoutes } from '../types/routes';
 import BoardScreen from '../views/Board/BoardScreen';
 import ChannelListScreen from '../views/Chat/ChannelListScreen';
@@ -12,6 +16,8 @@ import SalesScreen from '../views/Sales/SalesScreen';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export default function TabNavigator(): ReactNode {
+  useNotificationToasts();
+  useTappedNotification();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Chat" component={ChannelListScreen} />

@@ -4,6 +4,8 @@ import { cleanupAsync, renderAsync, screen } from '@testing-library/react-native
 import { InMemoryFileSystem } from './InMemoryFileSystem';
 import { NetworkProxy } from './NetworkProxy';
 import App from '../../App';
+import { createFakePush } from '../../dev/fakePush';
+import { createHeadlessAuthBrowser } from '../../dev/headlessAuthBrowser';
 import { deviceServices } from '../../src/services/services';
 
 /** The whole app, with a device and a network that the test controls. */
@@ -13,16 +15,31 @@ class TestPhone {
   readonly sharedFiles = [];
   readonly sharedTexts = [];
   readonly reportedErrors = [];
+  /** The account that the user picks at Google or Apple. Null closes the browser. */
+  providerEmail = null;
+  private readonly linkListeners = new Set<(url: string) => void>();
   private pickedFiles = [];
   private isConnected = true;
   private connectivityListener = null;
 
   constructor(private readonly serviceOverrides) {}
 
-  async startApp() {
+  async startApp(launchUrl?) {
     const pickFiles = async () => this.pickedFiles.splice(0);
+    const appLinks = {
+      addListener: (listener) => {
+        if (launchUrl) {
+          listener(launchUrl);
+        }
+        this.linkListeners.add(listener);
+        return () => this.linkListeners.delete(listener);
+      },
+    };
     const services = {
       ...deviceServices,
+      appLinks,
+      authBrowser: createHeadlessAuthBrowser(() => this.providerEmail),
+      push: createFakePush(appLinks),
       serverUrl: this.network.url,
       fileSystem: this.fileSystem,
       crashReporter: { reportError: (error) => this.reportedErrors.push(error) },
@@ -51,6 +68,10 @@ class TestPhone {
   async restartApp() {
     await this.stopApp();
     await this.startApp();
+  }
+
+  openLink(url) {
+    this.linkListeners.forEach((listener) => listener(url));
   }
 
   setAirplaneMode(isEnabled) {

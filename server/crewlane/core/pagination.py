@@ -1,7 +1,7 @@
 """Keyset pagination."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 from types import GenericAlias
@@ -61,6 +61,7 @@ async def fetch_page(
     order_by: Sequence[SQLColumnExpression[Any]],
     is_descending: bool = False,
     get_sort_values: Callable[[Any], Sequence[object]] | None = None,
+    parameters: Mapping[str, object] | None = None,
 ) -> RowPage[ItemT]:
     """Return the rows of `statement` that follow `page.cursor`.
 
@@ -74,7 +75,9 @@ async def fetch_page(
         position = tuple_(*(literal(v, c.type) for v, c in zip(values, columns, strict=True)))
         statement = statement.where(sort_key < position if is_descending else sort_key > position)
     ordering = [column.desc() if is_descending else column.asc() for column in columns]
-    result = await session.exec(statement.order_by(*ordering).limit(page.limit + 1))
+    result = await session.exec(
+        statement.order_by(*ordering).limit(page.limit + 1), params=parameters
+    )
     rows: Sequence[Any] = result.all()
     if len(rows) <= page.limit:
         return RowPage(items=rows, next_cursor=None)

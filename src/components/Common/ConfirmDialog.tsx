@@ -6,7 +6,7 @@ import Button from './Button';
 import Overlay from './Overlay';
 import { colors, layout, radius } from '../../config/theme';
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   isOpen: boolean;
   title: string;
   message: string;

@@ -3,7 +3,7 @@ import { type Control, Controller, type FieldPath, type FieldValues } from 'reac
 
 import TextField, { type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
+export interface FormTextFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>;
   name: FieldPath<Input>;
 }

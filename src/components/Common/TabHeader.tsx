@@ -6,9 +6,11 @@ import AppText from './AppText';
 import Avatar from './Avatar';
 import HeaderBar from './HeaderBar';
 import Icon from './Icon';
+import IconButton from './IconButton';
 import { layout, sizes, spacing } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useCurrentUser, useWorkspace } from '../../hooks/Common/useSession';
+import { useUnreadNotificationCount } from '../../hooks/Notifications/useInbox';
 
 interface TabHeaderProps {
   title: string;
@@ -22,6 +24,7 @@ export default function TabHeader({ title, onTitlePress, children }: TabHeaderPr
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const workspace = useWorkspace();
+  const unreadCount = useUnreadNotificationCount(workspace.id);
   return (
     <HeaderBar>
       <Pressable
@@ -41,6 +44,12 @@ export default function TabHeader({ title, onTitlePress, children }: TabHeaderPr
         </View>
       </Pressable>
       {children}
+      <IconButton
+        icon="bell-outline"
+        label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : 'Inbox'}
+        badgeCount={unreadCount}
+        onPress={() => navigation.navigate('Inbox')}
+      />
       <Pressable
         role="button"
         aria-label="Account menu"

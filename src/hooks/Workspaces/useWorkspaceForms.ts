@@ -5,11 +5,15 @@ import {
   acceptInvite,
   createWorkspace,
   getRegionOptions,
+  type InviteAcceptance,
   type RegionOptions,
+  updateWorkspace,
 } from '../../api/generated';
 import { acceptInviteBody, createWorkspaceBody } from '../../api/generated/requestSchemas';
 import { openWorkspace } from '../../stores/sessionStore';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
+import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
+import { useWorkspace } from '../Common/useSession';
 
 export type WorkspaceForm = SchemaForm<typeof createWorkspaceBody>;
 
@@ -24,6 +28,22 @@ export function useCreateWorkspaceForm(): WorkspaceForm {
     mutationFn: createWorkspace,
     onSuccess: openWorkspace,
   });
+}
+
+export function useEditWorkspaceForm(onSaved: () => void): WorkspaceForm {
+  const { name, currency, timeZone } = useWorkspace();
+  return useApiForm({
+    schema: createWorkspaceBody,
+    defaultValues: { name, currency, timeZone },
+    mutationFn: (values) => updateWorkspace(values),
+    changes: ['workspace.changed'],
+    successMessage: 'Workspace saved',
+    onSaved,
+  });
+}
+
+export function useAcceptInviteLink(): ApiMutation<InviteAcceptance> {
+  return useApiMutation({ mutationFn: acceptInvite, onSuccess: openWorkspace });
 }
 
 export function useAcceptInviteForm(): SchemaForm<typeof acceptInviteBody> {

@@ -1,6 +1,10 @@
+import type { MemberResponse } from '../../api/generated';
+
 export type AuthRoutes = {
   SignIn: undefined;
   SignUp: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
 };
 
 export type PickerRoutes = {
@@ -11,9 +15,20 @@ export type PickerRoutes = {
 /** Screens that work with and without an open workspace. */
 export type AccountRoutes = {
   Profile: undefined;
+  Account: undefined;
+  ChangeEmail: undefined;
+  VerifyEmail: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
 };
 
 export type SettingsRoutes = {
   Members: undefined;
   InviteMembers: undefined;
+  EditMember: { member: MemberResponse };
+  RemoveMember: { member: MemberResponse };
+  WorkspaceSettings: undefined;
+  EditWorkspace: undefined;
+  Inbox: undefined;
+  NotificationSettings: undefined;
 };

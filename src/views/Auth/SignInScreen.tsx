@@ -1,14 +1,19 @@
 import type { ReactNode } from 'react';
 
+import { styles } from './styles/signInStyles';
 import AuthLayout from '../../components/Auth/AuthLayout';
+import ProviderButtons from '../../components/Auth/ProviderButtons';
 import Button from '../../components/Common/Button';
 import FormTextField from '../../components/Common/FormTextField';
 import { getNextFieldProps, inputPresets } from '../../config/inputs';
 import { useSignInForm } from '../../hooks/Auth/useAuthForms';
+import { useConfiguredProviders, useProviderSignIn } from '../../hooks/Auth/useProviders';
 import type { ScreenProps } from '../../types/routes';
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const form = useSignInForm();
+  const providers = useConfiguredProviders();
+  const providerSignIn = useProviderSignIn();
   return (
     <AuthLayout
       title="Crewlane"
@@ -32,11 +37,19 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
         onSubmitEditing={form.submitForm}
       />
       <Button
+        label="Forgot password?"
+        variant="text"
+        isCompact
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        style={styles.forgotButton}
+      />
+      <Button
         label="Sign in"
         variant="light"
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />
+      <ProviderButtons providers={providers} mutation={providerSignIn} />
     </AuthLayout>
   );
 }

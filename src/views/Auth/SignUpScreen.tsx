@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import AuthLayout from '../../components/Auth/AuthLayout';
+import NewPasswordField from '../../components/Auth/NewPasswordField';
 import Button from '../../components/Common/Button';
 import FormTextField from '../../components/Common/FormTextField';
 import { getNextFieldProps, inputPresets } from '../../config/inputs';
@@ -30,13 +31,10 @@ export default function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): Rea
         {...inputPresets.email}
         {...getNextFieldProps(() => form.setFocus('password'))}
       />
-      <FormTextField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="Password"
-        hint="At least 8 characters."
-        {...inputPresets.newPassword}
-        returnKeyType="go"
         onSubmitEditing={form.submitForm}
       />
       <Button

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 
+import VerifyEmailBanner from '../../components/Account/VerifyEmailBanner';
 import AppText from '../../components/Common/AppText';
 import Button from '../../components/Common/Button';
 import ListRow from '../../components/Common/ListRow';
@@ -13,12 +15,17 @@ import BillingProfileMenuRow from '../../components/Sales/BillingProfileMenuRow'
 import WorkspaceCard from '../../components/Workspaces/WorkspaceCard';
 import { environment } from '../../config/environment';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
-import { useWorkspace } from '../../hooks/Common/useSession';
+import { useCurrentUser, useWorkspace } from '../../hooks/Common/useSession';
+import { usePendingInvites } from '../../hooks/Members/useInvites';
 import { closeWorkspace } from '../../stores/sessionStore';
+
+const { appVersion, privacyUrl, supportUrl } = environment;
 
 export default function MoreScreen(): ReactNode {
   const navigation = useAppNavigation();
+  const user = useCurrentUser();
   const workspace = useWorkspace();
+  const inviteCount = usePendingInvites().data?.length;
   return (
     <Screen header={<TabHeader title="More" />}>
       <ScrollContent>
@@ -30,21 +37,66 @@ export default function MoreScreen(): ReactNode {
             onPress={closeWorkspace}
           />
         </WorkspaceCard>
+        <VerifyEmailBanner />
         <RowGroup title="Tools">
           <InventoryMenuRow />
           <DocumentsMenuRow />
         </RowGroup>
         <RowGroup title="Settings">
           <ListRow
+            title="Profile"
+            value={user.displayName}
+            icon="account-outline"
+            hasChevron
+            onPress={() => navigation.navigate('Profile')}
+          />
+          <ListRow
             title="Members and roles"
+            value={inviteCount ? `${inviteCount} invited` : undefined}
             icon="account-multiple-outline"
             hasChevron
             onPress={() => navigation.navigate('Members')}
           />
+          <ListRow
+            title="Notifications"
+            icon="bell-outline"
+            hasChevron
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <ListRow
+            title="Workspace"
+            icon="office-building-outline"
+            hasChevron
+            onPress={() => navigation.navigate('WorkspaceSettings')}
+          />
           {workspace.isAdmin && <BillingProfileMenuRow />}
+          <ListRow
+            title="Account"
+            icon="shield-account-outline"
+            hasChevron
+            onPress={() => navigation.navigate('Account')}
+          />
+        </RowGroup>
+        <RowGroup>
+          {supportUrl && (
+            <ListRow
+              role="link"
+              title="Help and support"
+              icon="lifebuoy"
+              onPress={() => Linking.openURL(supportUrl)}
+            />
+          )}
+          {privacyUrl && (
+            <ListRow
+              role="link"
+              title="Privacy policy"
+              icon="shield-lock-outline"
+              onPress={() => Linking.openURL(privacyUrl)}
+            />
+          )}
         </RowGroup>
         <AppText variant="caption" color="textMuted" align="center">
-          Crewlane {environment.appVersion}
+          Crewlane {appVersion}
         </AppText>
       </ScrollContent>
     </Screen>

@@ -8,10 +8,13 @@ import AppText from '../../components/Common/AppText';
 import Button from '../../components/Common/Button';
 import Card from '../../components/Common/Card';
 import Icon from '../../components/Common/Icon';
+import IconButton from '../../components/Common/IconButton';
 import Logo from '../../components/Common/Logo';
 import QueryBoundary from '../../components/Common/QueryBoundary';
 import Screen from '../../components/Common/Screen';
 import ScrollContent from '../../components/Common/ScrollContent';
+import WorkspaceUnreadBadge from '../../components/Notifications/WorkspaceUnreadBadge';
+import DeletedWorkspaceList from '../../components/Workspaces/DeletedWorkspaceList';
 import InviteCodeForm from '../../components/Workspaces/InviteCodeForm';
 import WorkspaceCard from '../../components/Workspaces/WorkspaceCard';
 import { layout } from '../../config/theme';
@@ -36,6 +39,11 @@ export default function WorkspacePickerScreen({
           <AppText variant="headline" style={layout.fill}>
             Crewlane
           </AppText>
+          <IconButton
+            icon="account-cog-outline"
+            label="Account"
+            onPress={() => navigation.navigate('Account')}
+          />
           <Button label="Sign out" variant="text" onPress={signOutDialog.open} />
         </SafeAreaView>
       }
@@ -58,6 +66,7 @@ export default function WorkspacePickerScreen({
                   workspace={workspace}
                   onPress={() => openWorkspace(workspace)}
                 >
+                  <WorkspaceUnreadBadge workspaceId={workspace.id} />
                   <Icon name="chevron-right" size={20} color="textMuted" />
                 </WorkspaceCard>
               ))}
@@ -79,6 +88,7 @@ export default function WorkspacePickerScreen({
                 </View>
               </Card>
             </View>
+            <DeletedWorkspaceList />
           </ScrollContent>
         )}
       </QueryBoundary>

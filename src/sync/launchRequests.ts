@@ -1,0 +1,55 @@
+import { registerPushToken } from '../api/generated';
+import type { PushService } from '../services/push';
+import type { Services } from '../services/services';
+import { addReconnectListener } from '../stores/connectionStore';
+import { useLaunchStore } from '../stores/launchStore';
+import { openWorkspace, useSessionStore } from '../stores/sessionStore';
+
+const INVITE_LINK_PATTERN = /\/invite\/(\w{8})$/;
+
+/** Returns a function that stops listening. */
+export function listenForInviteLinks({ appLinks }: Services): () => void {
+  return appLinks.addListener((url) => {
+    const inviteCode = INVITE_LINK_PATTERN.exec(url)?.[1];
+    if (inviteCode) {
+      useLaunchStore.setState({ inviteCode });
+    }
+  });
+}
+
+/** Registers the device for each session, and acts on taps. Returns a function that stops both. */
+export function connectPush(push: PushService): () => void {
+  let registeredSessionToken: string | null = null;
+
+  async function registerDevice(): Promise<void> {
+    const sessionToken = useSessionStore.getState().token;
+    if (!sessionToken || sessionToken === registeredSessionToken) {
+      return;
+    }
+    registeredSessionToken = sessionToken;
+    try {
+      const token = await push.registerToken();
+      if (token) {
+        await registerPushToken({ token });
+      }
+    } catch {
+      // The next reconnection tries again.
+      registeredSessionToken = null;
+    }
+  }
+
+  void registerDevice();
+  const stopFunctions = [
+    useSessionStore.subscribe(registerDevice),
+    addReconnectListener(registerDevice),
+    push.addNotificationListener((notification) => {
+      const { workspaces } = useSessionStore.getState();
+      const workspace = workspaces?.find(({ id }) => id === notification.workspaceId);
+      if (workspace) {
+        openWorkspace(workspace);
+        useLaunchStore.setState({ notification });
+      }
+    }),
+  ];
+  return () => stopFunctions.forEach((stopFunction) => stopFunction());
+}
