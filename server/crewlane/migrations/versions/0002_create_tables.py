@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -269,6 +270,25 @@ def upgrade() -> None:
     op.execute("CALL isolate_workspace_table('memberships')")
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
+        "projects",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("last_ticket_number", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_projects_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_projects")),
+        sa.UniqueConstraint("workspace_id", "key", name=op.f("uq_projects_workspace_id_key")),
+    )
+    op.execute("CALL isolate_workspace_table('projects')")
+    op.create_table(
         "push_tokens",
         sa.Column("token", sa.String(), nullable=False),
         sa.Column("user_session_id", sa.Uuid(), nullable=False),
@@ -283,6 +303,19 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_push_tokens_user_session_id"), "push_tokens", ["user_session_id"], unique=False
     )
+    op.create_table(
+        "ticket_tombstones",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_ticket_tombstones_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "ticket_id", name=op.f("pk_ticket_tombstones")),
+    )
+    op.execute("CALL isolate_workspace_table('ticket_tombstones')")
     op.create_table(
         "channels",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -318,6 +351,41 @@ def upgrade() -> None:
         ["workspace_id", sa.literal_column("lower(name)")],
         unique=True,
         postgresql_where=sa.text("direct_key IS NULL"),
+    )
+    op.create_table(
+        "cycles",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("workspace_id"), "="),
+            (sa.column("project_id"), "="),
+            (sa.text("daterange(start_date, end_date, '[]')"), "&&"),
+            using="gist",
+            name="ex_cycles_dates",
+        ),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_cycles_dates")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "project_id"],
+            ["projects.workspace_id", "projects.id"],
+            name=op.f("fk_cycles_workspace_id_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_cycles_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_cycles")),
+    )
+    op.execute("CALL isolate_workspace_table('cycles')")
+    op.create_index(
+        "ix_cycles_project", "cycles", ["workspace_id", "project_id", "start_date"], unique=False
     )
     op.create_table(
         "file_assets",
@@ -450,6 +518,34 @@ def upgrade() -> None:
         ),
     )
     op.execute("CALL isolate_workspace_table('member_blocks')")
+    op.create_table(
+        "modules",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "project_id"],
+            ["projects.workspace_id", "projects.id"],
+            name=op.f("fk_modules_workspace_id_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_modules_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_modules")),
+    )
+    op.execute("CALL isolate_workspace_table('modules')")
+    op.create_index(
+        "uq_modules_name",
+        "modules",
+        ["workspace_id", "project_id", sa.literal_column("lower(name)")],
+        unique=True,
+    )
     op.create_table(
         "notification_preferences",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -595,6 +691,26 @@ def upgrade() -> None:
         ),
     )
     op.execute("CALL isolate_workspace_table('channel_read_states')")
+    op.create_table(
+        "cycle_snapshots",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("cycle_id", sa.Uuid(), nullable=False),
+        sa.Column("figures", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "cycle_id"],
+            ["cycles.workspace_id", "cycles.id"],
+            name=op.f("fk_cycle_snapshots_workspace_id_cycle_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_cycle_snapshots_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "cycle_id", name=op.f("pk_cycle_snapshots")),
+    )
+    op.execute("CALL isolate_workspace_table('cycle_snapshots')")
     op.create_table(
         "messages",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -755,6 +871,163 @@ def upgrade() -> None:
         "ix_stock_movements_history",
         "stock_movements",
         ["workspace_id", "item_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "tickets",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "backlog",
+                "todo",
+                "in_progress",
+                "review",
+                "done",
+                name="ticket_status",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "priority",
+            sa.Enum(
+                "none",
+                "low",
+                "medium",
+                "high",
+                "urgent",
+                name="ticket_priority",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("cycle_id", sa.Uuid(), nullable=True),
+        sa.Column("module_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sort_key", sa.Float(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'done') = (completed_at IS NOT NULL)", name=op.f("ck_tickets_completed_at")
+        ),
+        sa.CheckConstraint("points BETWEEN 0 AND 21", name=op.f("ck_tickets_points")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "assignee_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_tickets_workspace_id_assignee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_tickets_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "cycle_id"],
+            ["cycles.workspace_id", "cycles.id"],
+            name=op.f("fk_tickets_workspace_id_cycle_id"),
+            ondelete="SET NULL (cycle_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "module_id"],
+            ["modules.workspace_id", "modules.id"],
+            name=op.f("fk_tickets_workspace_id_module_id"),
+            ondelete="SET NULL (module_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "project_id"],
+            ["projects.workspace_id", "projects.id"],
+            name=op.f("fk_tickets_workspace_id_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_tickets_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_tickets")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "project_id",
+            "number",
+            name=op.f("uq_tickets_workspace_id_project_id_number"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('tickets')")
+    op.create_index(
+        "ix_tickets_assignee",
+        "tickets",
+        ["workspace_id", "assignee_id", "project_id", "status", "sort_key", "id"],
+        unique=False,
+        postgresql_include=["points"],
+    )
+    op.create_index(
+        "ix_tickets_board",
+        "tickets",
+        ["workspace_id", "project_id", "status", "sort_key", "id"],
+        unique=False,
+        postgresql_include=["points"],
+    )
+    op.create_index(
+        "ix_tickets_cycle",
+        "tickets",
+        ["workspace_id", "cycle_id", "project_id", "status", "sort_key", "id"],
+        unique=False,
+        postgresql_include=["points"],
+    )
+    op.create_index(
+        "ix_tickets_module",
+        "tickets",
+        ["workspace_id", "module_id", "project_id", "status", "sort_key", "id"],
+        unique=False,
+        postgresql_include=["points"],
+    )
+    op.create_table(
+        "comments",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "author_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_comments_workspace_id_author_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "ticket_id"],
+            ["tickets.workspace_id", "tickets.id"],
+            name=op.f("fk_comments_workspace_id_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_comments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_comments")),
+    )
+    op.execute("CALL isolate_workspace_table('comments')")
+    op.create_index(
+        "ix_comments_ticket",
+        "comments",
+        ["workspace_id", "ticket_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -943,6 +1216,81 @@ def upgrade() -> None:
         ),
     )
     op.execute("CALL isolate_workspace_table('reactions')")
+    op.create_table(
+        "ticket_attachments",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_ticket_attachments_workspace_id_file_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "ticket_id"],
+            ["tickets.workspace_id", "tickets.id"],
+            name=op.f("fk_ticket_attachments_workspace_id_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_ticket_attachments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "ticket_id", "file_id", name=op.f("pk_ticket_attachments")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('ticket_attachments')")
+    op.create_index(
+        "ix_ticket_attachments_file",
+        "ticket_attachments",
+        ["workspace_id", "file_id"],
+        unique=False,
+    )
+    op.create_table(
+        "ticket_edits",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "author_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_ticket_edits_workspace_id_author_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "ticket_id"],
+            ["tickets.workspace_id", "tickets.id"],
+            name=op.f("fk_ticket_edits_workspace_id_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_ticket_edits_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_ticket_edits")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "ticket_id",
+            "client_id",
+            name=op.f("uq_ticket_edits_workspace_id_ticket_id_client_id"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('ticket_edits')")
+    op.create_index(
+        "ix_ticket_edits_history",
+        "ticket_edits",
+        ["workspace_id", "ticket_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "huddle_participants",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
