@@ -1,5 +1,3 @@
-const PLATFORMS = ['ios', 'android'];
-
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -11,11 +9,14 @@ const UNTRANSPILED_PACKAGES = [
   'rn-emoji-keyboard',
 ];
 
-function createProject(name, platform, options) {
+function createProject(platform) {
   return {
-    displayName: `${name}-${platform}`,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['src', 'dev', 'tests'],
+    testMatch: ['**/*.test.ts?(x)'],
+    // These run in Node's own test runner.
+    testPathIgnorePatterns: ['/tests/(browser|integration)/'],
     setupFiles: ['react-native-gesture-handler/jestSetup', './tests/support/mockNativeModules.tsx'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
@@ -23,27 +24,12 @@ function createProject(name, platform, options) {
     ],
     // The builds that these packages choose under React Native cannot open a connection in Node.
     moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
-    ...options,
   };
 }
 
-const serverOptions = {
-  globalSetup: './tests/support/globalSetup.ts',
-  globalTeardown: './tests/support/globalTeardown.ts',
-  setupFilesAfterEnv: ['./tests/support/setUpAppTests.ts'],
-};
-
 module.exports = {
   testTimeout: 120_000,
-  projects: PLATFORMS.flatMap((platform) => [
-    createProject('unit', platform, { testMatch: ['<rootDir>/(src|dev)/**/*.test.ts?(x)'] }),
-    createProject('flows', platform, {
-      ...serverOptions,
-      testMatch: ['<rootDir>/tests/flows/**/*.test.tsx'],
-    }),
-    createProject('acceptance', platform, {
-      ...serverOptions,
-      testMatch: ['<rootDir>/tests/acceptance/**/*.test.tsx'],
-    }),
-  ]),
+  globalSetup: './tests/support/globalSetup.ts',
+  globalTeardown: './tests/support/globalTeardown.ts',
+  projects: ['ios', 'android'].map(createProject),
 };

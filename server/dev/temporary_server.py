@@ -24,7 +24,12 @@ def run_temporary_server(base_settings: DevSettings, *, should_seed: bool) -> No
             asyncio.run(seed_if_empty(settings))
         port = find_free_port()
         environment = build_server_environment(settings, port=port)
-        uvicorn_arguments = ["--factory", f"--port={port}", "--log-level=warning"]
+        uvicorn_arguments = [
+            "--factory",
+            f"--port={port}",
+            "--log-level=warning",
+            "--timeout-keep-alive=600",
+        ]
         with (
             run_python_module("dev", "worker", environment=environment),
             run_python_module(

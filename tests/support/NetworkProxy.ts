@@ -4,6 +4,13 @@ import net from 'node:net';
 
 type Fault = 'drop-request' | 'drop-response' | 'html-error';
 
+interface Rule {
+  pattern: RegExp;
+  fault?: Fault;
+  refusal?: { status: number; code: string };
+  release?: Promise<void>;
+}
+
 /** The network between the app and the test server, on loopback, with faults on demand. */
 export class NetworkProxy {
   /** Every request so far, as "POST /api/…". */
@@ -11,7 +18,7 @@ export class NetworkProxy {
   url = '';
   private readonly target = new URL(process.env.TEST_SERVER_URL);
   private readonly webSockets = new Set<net.Socket>();
-  private rules: { pattern: RegExp; fault?: Fault; release?: Promise<void> }[] = [];
+  private rules: Rule[] = [];
   private isReachable = true;
   private allowsWebSockets = true;
   private readonly server = http
@@ -49,6 +56,11 @@ export class NetworkProxy {
     this.rules.push({ pattern, fault });
   }
 
+  /** Answers the next matching request with an error in the server's format. */
+  refuseNextRequest(pattern: RegExp, status: number, code: string) {
+    this.rules.push({ pattern, refusal: { status, code } });
+  }
+
   /** Delays the response to the next matching request until the returned function is called. */
   holdNextResponse(pattern: RegExp) {
     let releaseResponse;
@@ -63,6 +75,11 @@ export class NetworkProxy {
     this.rules = this.rules.filter((otherRule) => otherRule !== rule);
     if (!this.isReachable || rule?.fault === 'drop-request') {
       response.destroy();
+      return;
+    }
+    if (rule?.refusal) {
+      const { status, code } = rule.refusal;
+      response.writeHead(status).end(JSON.stringify({ code, message: code, fieldErrors: {} }));
       return;
     }
     if (rule?.fault === 'html-error') {

@@ -3,6 +3,7 @@ import { cleanupAsync, renderAsync, screen } from '@testing-library/react-native
 
 import { InMemoryFileSystem } from './InMemoryFileSystem';
 import { NetworkProxy } from './NetworkProxy';
+import './setUpAppTests';
 import App from '../../App';
 import { createFakePush } from '../../dev/fakePush';
 import { createHeadlessAuthBrowser } from '../../dev/headlessAuthBrowser';
@@ -106,7 +107,7 @@ export async function launchApp(user?, serviceOverrides = {}) {
 }
 
 /** Runs after each test, and fails it if the app reported a crash. */
-export async function shutDownPhone() {
+async function shutDownPhone() {
   const phone = currentPhone;
   currentPhone = undefined;
   await cleanupAsync();
@@ -114,3 +115,5 @@ export async function shutDownPhone() {
   await AsyncStorage.clear();
   expect(phone?.reportedErrors ?? []).toEqual([]);
 }
+
+afterEach(shutDownPhone);

@@ -2,8 +2,6 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import WebSocket from 'ws';
 
-import { shutDownPhone } from './phone';
-
 globalThis.WebSocket = WebSocket;
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -20,5 +18,3 @@ beforeEach(() => {
   // A real server updates the app at any time, and not only inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
-
-afterEach(shutDownPhone);
