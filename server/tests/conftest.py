@@ -65,3 +65,9 @@ async def admin(api):
 async def member(api, admin):
     """The client of a member of `admin`'s workspace who has no role."""
     return await api.add_member(admin)
+
+
+@pytest.fixture
+def visitor(api):
+    """The client of someone without an account, who opens a public link."""
+    return api.create_client()

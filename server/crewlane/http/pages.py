@@ -1,8 +1,17 @@
 """Responses of the pages that people open in a browser, without an account."""
 
-from fastapi.responses import HTMLResponse
+from collections.abc import Callable, Coroutine
+from typing import Any
 
+import structlog
+from fastapi import Request, Response
+from fastapi.responses import HTMLResponse, RedirectResponse
+from fastapi.routing import APIRoute
+
+from crewlane.core.errors import ApplicationError, NotFoundError
 from crewlane.core.templates import render_template
+
+logger = structlog.get_logger()
 
 # The address of a page is its credential, so it is neither cached, indexed nor passed on.
 PAGE_HEADERS = {
@@ -31,3 +40,31 @@ def create_notice_response(*, status_code: int, heading: str, message: str) -> H
     return create_page_response(
         "pages/notice.html", status_code=status_code, heading=heading, message=message
     )
+
+
+def create_redirect_response(path: str) -> RedirectResponse:
+    """Answer a form, so that reloading the page does not submit it again."""
+    return RedirectResponse(path, status_code=303, headers=PAGE_HEADERS)
+
+
+class PageRoute(APIRoute):
+    """A route whose refusals are pages instead of JSON."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_page_request(request: Request) -> Response:
+            try:
+                return await handle_request(request)
+            except ApplicationError as error:
+                logger.info("request_refused", code=error.code, detail=str(error))
+                heading = (
+                    "This link doesn’t work"
+                    if isinstance(error, NotFoundError)
+                    else "That didn’t work"
+                )
+                return create_notice_response(
+                    status_code=error.status_code, heading=heading, message=error.message
+                )
+
+        return handle_page_request

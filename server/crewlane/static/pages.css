@@ -352,3 +352,12 @@ textarea {
   line-height: 1.1;
   text-align: center;
 }
+
+/* The 44-point buttons above the pad bring their own spacing. */
+.signature-field {
+  margin-top: -12px;
+}
+
+.signature-field .error {
+  margin-top: 6px;
+}

@@ -184,6 +184,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
     )
     op.create_table(
+        "customers",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("name_key", sa.String(), nullable=False),
+        sa.Column("contact_name", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("tax_number", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_customers_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_customers")),
+        sa.UniqueConstraint(
+            "workspace_id", "name_key", name=op.f("uq_customers_workspace_id_name_key")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('customers')")
+    op.create_table(
         "event_counters",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("last_sequence", sa.BigInteger(), nullable=False),
@@ -269,6 +293,31 @@ def upgrade() -> None:
     )
     op.execute("CALL isolate_workspace_table('memberships')")
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "number_counters",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "quotation",
+                "invoice",
+                name="billing_document_kind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_number_counters_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "kind", name=op.f("pk_number_counters")),
+    )
+    op.execute("CALL isolate_workspace_table('number_counters')")
     op.create_table(
         "projects",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -412,6 +461,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_file_assets")),
     )
     op.execute("CALL isolate_workspace_table('file_assets')")
+    op.create_table(
+        "folders",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("trashed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("trash_root_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_folders_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "parent_id"],
+            ["folders.workspace_id", "folders.id"],
+            name=op.f("fk_folders_workspace_id_parent_id"),
+            ondelete="SET NULL (parent_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_folders_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_folders")),
+    )
+    op.execute("CALL isolate_workspace_table('folders')")
+    op.create_index(
+        "ix_folders_trash",
+        "folders",
+        ["trashed_at"],
+        unique=False,
+        postgresql_where=sa.text("trashed_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_folders_workspace_id_parent_id"),
+        "folders",
+        ["workspace_id", "parent_id"],
+        unique=False,
+    )
     op.create_table(
         "inventory_items",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -633,6 +725,35 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "billing_profiles",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("legal_name", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("tax_number", sa.String(), nullable=False),
+        sa.Column("payment_instructions", sa.String(), nullable=False),
+        sa.Column("checkout_url", sa.String(), nullable=True),
+        sa.Column("logo_file_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "logo_file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_billing_profiles_workspace_id_logo_file_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_billing_profiles_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", name=op.f("pk_billing_profiles")),
+    )
+    op.execute("CALL isolate_workspace_table('billing_profiles')")
+    op.create_index(
+        op.f("ix_billing_profiles_workspace_id_logo_file_id"),
+        "billing_profiles",
+        ["workspace_id", "logo_file_id"],
+        unique=False,
+    )
+    op.create_table(
         "channel_members",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("channel_id", sa.Uuid(), nullable=False),
@@ -788,6 +909,100 @@ def upgrade() -> None:
         ["workspace_id", "thread_id", "number"],
         unique=False,
         postgresql_where=sa.text("thread_id IS NOT NULL"),
+    )
+    op.create_table(
+        "signing_requests",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum(
+                "quotation",
+                "document",
+                name="signing_subject_type",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "signed",
+                "declined",
+                "replaced",
+                "revoked",
+                "expired",
+                name="signing_status",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("sender_name", sa.String(), nullable=False),
+        sa.Column("requested_by", sa.Uuid(), nullable=False),
+        sa.Column("valid_until", sa.Date(), nullable=False),
+        sa.Column("doc_hash", sa.String(), nullable=False),
+        sa.Column("quotation_json", sa.String(), nullable=True),
+        sa.Column("logo_file_id", sa.Uuid(), nullable=True),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.Column("decline_reason", sa.String(), nullable=False),
+        sa.Column("responded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(quotation_json IS NULL) <> (file_id IS NULL)",
+            name=op.f("ck_signing_requests_one_content"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_signing_requests_workspace_id_file_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "logo_file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_signing_requests_workspace_id_logo_file_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "requested_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_signing_requests_workspace_id_requested_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_signing_requests_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_signing_requests")),
+        sa.UniqueConstraint("token", name=op.f("uq_signing_requests_token")),
+    )
+    op.execute("CALL isolate_workspace_table('signing_requests')")
+    op.create_index(
+        "ix_signing_requests_pending",
+        "signing_requests",
+        ["workspace_id", "subject_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_signing_requests_workspace_id_file_id"),
+        "signing_requests",
+        ["workspace_id", "file_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_signing_requests_workspace_id_logo_file_id"),
+        "signing_requests",
+        ["workspace_id", "logo_file_id"],
+        unique=False,
     )
     op.create_table(
         "stock_commitments",
@@ -1031,6 +1246,73 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "documents",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("trashed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("trash_root_id", sa.Uuid(), nullable=True),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=True),
+        sa.Column("signing_request_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_documents_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_documents_workspace_id_file_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "folder_id"],
+            ["folders.workspace_id", "folders.id"],
+            name=op.f("fk_documents_workspace_id_folder_id"),
+            ondelete="SET NULL (folder_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "signing_request_id"],
+            ["signing_requests.workspace_id", "signing_requests.id"],
+            name=op.f("fk_documents_workspace_id_signing_request_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_documents_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_documents")),
+        sa.UniqueConstraint(
+            "workspace_id", "client_id", name=op.f("uq_documents_workspace_id_client_id")
+        ),
+        sa.UniqueConstraint(
+            "workspace_id", "file_id", name=op.f("uq_documents_workspace_id_file_id")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('documents')")
+    op.create_index(
+        "ix_documents_trash",
+        "documents",
+        ["trashed_at"],
+        unique=False,
+        postgresql_where=sa.text("trashed_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_documents_workspace_id_created_at_id"),
+        "documents",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_documents_workspace_id_folder_id_created_at_id"),
+        "documents",
+        ["workspace_id", "folder_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "huddles",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1074,6 +1356,69 @@ def upgrade() -> None:
         ["workspace_id", "channel_id"],
         unique=True,
         postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
+        "leads",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("company", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("source", sa.String(), nullable=False),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "new",
+                "contacted",
+                "qualified",
+                "lost",
+                name="lead_stage",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("stage_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("source_channel_id", sa.Uuid(), nullable=True),
+        sa.Column("converted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "owner_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_leads_workspace_id_owner_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "source_message_id"],
+            ["messages.workspace_id", "messages.id"],
+            name=op.f("fk_leads_workspace_id_source_message_id"),
+            ondelete="SET NULL (source_message_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_leads_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_leads")),
+    )
+    op.execute("CALL isolate_workspace_table('leads')")
+    op.create_index(
+        "ix_leads_pipeline",
+        "leads",
+        ["workspace_id", "stage", "stage_changed_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("converted_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_workspace_id_source_message_id"),
+        "leads",
+        ["workspace_id", "source_message_id"],
+        unique=False,
     )
     op.create_table(
         "message_attachments",
@@ -1217,6 +1562,76 @@ def upgrade() -> None:
     )
     op.execute("CALL isolate_workspace_table('reactions')")
     op.create_table(
+        "signatures",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("signing_request_id", sa.Uuid(), nullable=False),
+        sa.Column("signer_name", sa.String(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "drawn",
+                "typed",
+                name="signature_method",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("doc_hash", sa.String(), nullable=False),
+        sa.Column("hosted_by", sa.Uuid(), nullable=True),
+        sa.Column("image_file_id", sa.Uuid(), nullable=False),
+        sa.Column("signed_file_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "hosted_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_signatures_workspace_id_hosted_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "image_file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_signatures_workspace_id_image_file_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "signed_file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_signatures_workspace_id_signed_file_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "signing_request_id"],
+            ["signing_requests.workspace_id", "signing_requests.id"],
+            name=op.f("fk_signatures_workspace_id_signing_request_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_signatures_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_signatures")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "signing_request_id",
+            name=op.f("uq_signatures_workspace_id_signing_request_id"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('signatures')")
+    op.create_index(
+        op.f("ix_signatures_workspace_id_image_file_id"),
+        "signatures",
+        ["workspace_id", "image_file_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_signatures_workspace_id_signed_file_id"),
+        "signatures",
+        ["workspace_id", "signed_file_id"],
+        unique=False,
+    )
+    op.create_table(
         "ticket_attachments",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("ticket_id", sa.Uuid(), nullable=False),
@@ -1292,6 +1707,100 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "deals",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_name", sa.String(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("value", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "prospect",
+                "proposal",
+                "negotiation",
+                "won",
+                "lost",
+                name="deal_stage",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("stage_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("loss_reason", sa.String(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("expected_close_date", sa.Date(), nullable=True),
+        sa.Column("follow_up_date", sa.Date(), nullable=True),
+        sa.Column("is_follow_up_notified", sa.Boolean(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(stage IN ('won', 'lost')) = (closed_at IS NOT NULL)", name=op.f("ck_deals_closed_at")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "channel_id"],
+            ["channels.workspace_id", "channels.id"],
+            name=op.f("fk_deals_workspace_id_channel_id"),
+            ondelete="SET NULL (channel_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "customer_id"],
+            ["customers.workspace_id", "customers.id"],
+            name=op.f("fk_deals_workspace_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "lead_id"],
+            ["leads.workspace_id", "leads.id"],
+            name=op.f("fk_deals_workspace_id_lead_id"),
+            ondelete="SET NULL (lead_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "owner_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_deals_workspace_id_owner_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_deals_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_deals")),
+        sa.UniqueConstraint("workspace_id", "lead_id", name=op.f("uq_deals_workspace_id_lead_id")),
+    )
+    op.execute("CALL isolate_workspace_table('deals')")
+    op.create_index(
+        "ix_deals_pending_follow_up",
+        "deals",
+        ["follow_up_date"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL AND NOT is_follow_up_notified"),
+    )
+    op.create_index(
+        "ix_deals_pipeline",
+        "deals",
+        ["workspace_id", "stage", "stage_changed_at", "id"],
+        unique=False,
+        postgresql_include=["value"],
+    )
+    op.create_index(
+        op.f("ix_deals_workspace_id_closed_at"),
+        "deals",
+        ["workspace_id", "closed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deals_workspace_id_customer_id"),
+        "deals",
+        ["workspace_id", "customer_id"],
+        unique=False,
+    )
+    op.create_table(
         "huddle_participants",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1328,3 +1837,339 @@ def upgrade() -> None:
         ),
     )
     op.execute("CALL isolate_workspace_table('huddle_participants')")
+    op.create_table(
+        "deal_notes",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deal_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "author_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_deal_notes_workspace_id_author_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "deal_id"],
+            ["deals.workspace_id", "deals.id"],
+            name=op.f("fk_deal_notes_workspace_id_deal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_deal_notes_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_deal_notes")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "deal_id",
+            "client_id",
+            name=op.f("uq_deal_notes_workspace_id_deal_id_client_id"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('deal_notes')")
+    op.create_table(
+        "quotations",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deal_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_name", sa.String(), nullable=False),
+        sa.Column("number", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "signed",
+                "declined",
+                "invoiced",
+                name="quotation_status",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lines", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("valid_until", sa.Date(), nullable=False),
+        sa.Column("terms", sa.String(), nullable=False),
+        sa.Column("signing_request_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "customer_id"],
+            ["customers.workspace_id", "customers.id"],
+            name=op.f("fk_quotations_workspace_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "deal_id"],
+            ["deals.workspace_id", "deals.id"],
+            name=op.f("fk_quotations_workspace_id_deal_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "signing_request_id"],
+            ["signing_requests.workspace_id", "signing_requests.id"],
+            name=op.f("fk_quotations_workspace_id_signing_request_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_quotations_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_quotations")),
+        sa.UniqueConstraint(
+            "workspace_id", "number", name=op.f("uq_quotations_workspace_id_number")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('quotations')")
+    op.create_index(
+        op.f("ix_quotations_workspace_id_created_at_id"),
+        "quotations",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_quotations_workspace_id_customer_id"),
+        "quotations",
+        ["workspace_id", "customer_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_quotations_workspace_id_deal_id_created_at"),
+        "quotations",
+        ["workspace_id", "deal_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_quotations_workspace_id_status_created_at_id"),
+        "quotations",
+        ["workspace_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "invoices",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_name", sa.String(), nullable=False),
+        sa.Column("quotation_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "issued",
+                "partially_paid",
+                "paid",
+                "void",
+                name="invoice_status",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lines", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("total", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("paid_amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("issue_date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("terms", sa.String(), nullable=False),
+        sa.Column("payment_link_token", sa.String(), nullable=True),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_overdue_notified", sa.Boolean(), nullable=False),
+        sa.Column("number", sa.String(), nullable=True),
+        sa.Column("seller", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("buyer", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("logo_file_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'draft') = (number IS NULL)", name=op.f("ck_invoices_number")
+        ),
+        sa.CheckConstraint("paid_amount BETWEEN 0 AND total", name=op.f("ck_invoices_paid_amount")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_invoices_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "customer_id"],
+            ["customers.workspace_id", "customers.id"],
+            name=op.f("fk_invoices_workspace_id_customer_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "logo_file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_invoices_workspace_id_logo_file_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "quotation_id"],
+            ["quotations.workspace_id", "quotations.id"],
+            name=op.f("fk_invoices_workspace_id_quotation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_invoices_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("payment_link_token", name=op.f("uq_invoices_payment_link_token")),
+        sa.UniqueConstraint("workspace_id", "number", name=op.f("uq_invoices_workspace_id_number")),
+        sa.UniqueConstraint(
+            "workspace_id", "quotation_id", name=op.f("uq_invoices_workspace_id_quotation_id")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('invoices')")
+    op.create_index(
+        "ix_invoices_pending_overdue",
+        "invoices",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status IN ('issued', 'partially_paid') AND NOT is_overdue_notified"
+        ),
+    )
+    op.create_index(
+        op.f("ix_invoices_workspace_id_customer_id"),
+        "invoices",
+        ["workspace_id", "customer_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_workspace_id_issue_date_created_at_id"),
+        "invoices",
+        ["workspace_id", "issue_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_workspace_id_logo_file_id"),
+        "invoices",
+        ["workspace_id", "logo_file_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_workspace_id_status_issue_date_created_at_id"),
+        "invoices",
+        ["workspace_id", "status", "issue_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payment_reports",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("reference", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "confirmed",
+                "dismissed",
+                name="payment_report_status",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "invoice_id"],
+            ["invoices.workspace_id", "invoices.id"],
+            name=op.f("fk_payment_reports_workspace_id_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_payment_reports_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_payment_reports")),
+    )
+    op.execute("CALL isolate_workspace_table('payment_reports')")
+    op.create_index(
+        op.f("ix_payment_reports_workspace_id_invoice_id"),
+        "payment_reports",
+        ["workspace_id", "invoice_id"],
+        unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=14, scale=2), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "transfer",
+                "cash",
+                "card",
+                "link",
+                name="payment_method",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_ref", sa.String(), nullable=True),
+        sa.Column("recorded_by", sa.Uuid(), nullable=False),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reversed_by", sa.Uuid(), nullable=True),
+        sa.Column("reversal_reason", sa.String(), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "invoice_id"],
+            ["invoices.workspace_id", "invoices.id"],
+            name=op.f("fk_payments_workspace_id_invoice_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "recorded_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_payments_workspace_id_recorded_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "reversed_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_payments_workspace_id_reversed_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_payments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "client_id",
+            "invoice_id",
+            name=op.f("uq_payments_workspace_id_client_id_invoice_id"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('payments')")
+    op.create_index(
+        op.f("ix_payments_workspace_id_invoice_id"),
+        "payments",
+        ["workspace_id", "invoice_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_workspace_id_paid_at"),
+        "payments",
+        ["workspace_id", "paid_at"],
+        unique=False,
+    )

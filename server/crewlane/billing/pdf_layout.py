@@ -1,0 +1,145 @@
+"""The printed layout of quotations and invoices. Lengths are in millimetres."""
+
+from decimal import Decimal
+from io import BytesIO
+
+from fpdf import Align, FontFace
+from PIL import Image
+
+from crewlane.billing.models import BillingDocumentKind
+from crewlane.billing.schemas import BillingDocument, Party
+from crewlane.core.date_formats import format_date
+from crewlane.core.money import format_money, format_number
+from crewlane.pdf.document import (
+    BODY,
+    BODY_MUTED,
+    BODY_STRONG,
+    CAPTION,
+    FILL_COLOR,
+    HEADING,
+    MUTED_COLOR,
+    TITLE,
+    PdfDocument,
+    TextStyle,
+)
+
+LOGO_WIDTH, LOGO_HEIGHT = 50, 18
+PARTY_COLUMN_WIDTH = 64
+SECTION_GAP = 8
+CELL_PADDING = 2.5
+TOTALS_WIDTH = 80
+DEADLINE_LABELS = {BillingDocumentKind.QUOTATION: "Valid until", BillingDocumentKind.INVOICE: "Due"}
+
+
+def lay_out_document(
+    document: BillingDocument, *, logo: bytes | None, status_label: str, paid_amount: Decimal
+) -> bytes:
+    text = document.model_dump_json() + format_money(document.total, document.currency)
+    pdf = PdfDocument(title=document.title, text=text, footer_text=document.title)
+    pdf.add_page()
+    _write_header(pdf, document, logo=logo, status_label=status_label)
+    _write_parties(pdf, document)
+    _write_lines(pdf, document)
+    _write_totals(pdf, document, paid_amount=paid_amount)
+    _write_section(pdf, "Terms", document.terms)
+    if document.kind == BillingDocumentKind.INVOICE:
+        _write_section(pdf, "How to pay", document.seller.payment_instructions)
+    return bytes(pdf.output())
+
+
+def _write_header(
+    pdf: PdfDocument, document: BillingDocument, *, logo: bytes | None, status_label: str
+) -> None:
+    if logo:
+        with Image.open(BytesIO(logo)) as image:
+            logo_width = min(LOGO_WIDTH, LOGO_HEIGHT * image.width / image.height)
+        pdf.image(logo, x=pdf.w - pdf.r_margin - logo_width, y=pdf.t_margin, w=logo_width)
+    pdf.write_text(document.kind.capitalize(), TITLE)
+    pdf.write_text(" · ".join(filter(None, [document.number, status_label])), HEADING)
+    pdf.ln(SECTION_GAP)
+
+
+def _write_parties(pdf: PdfDocument, document: BillingDocument) -> None:
+    top = pdf.y
+    column_bottoms = []
+    for label, party in [("From", document.seller), ("To", document.buyer)]:
+        _write_party(pdf, label, party)
+        column_bottoms.append(pdf.y)
+        pdf.set_xy(pdf.x + PARTY_COLUMN_WIDTH + SECTION_GAP, top)
+    for label, day in [
+        ("Issued", document.issue_date),
+        (DEADLINE_LABELS[document.kind], document.deadline),
+    ]:
+        pdf.write_text(label, CAPTION, align=Align.R)
+        pdf.write_text(format_date(day), BODY_STRONG, align=Align.R)
+        pdf.y += 2
+    pdf.set_y(max(pdf.y, *column_bottoms) + SECTION_GAP)
+
+
+def _write_party(pdf: PdfDocument, label: str, party: Party) -> None:
+    pdf.write_text(label, CAPTION)
+    pdf.write_text(party.name, BODY_STRONG, width_mm=PARTY_COLUMN_WIDTH)
+    pdf.write_text(party.address, width_mm=PARTY_COLUMN_WIDTH)
+    if party.tax_number:
+        pdf.write_text(f"Tax number {party.tax_number}", BODY_MUTED, width_mm=PARTY_COLUMN_WIDTH)
+
+
+def _write_lines(pdf: PdfDocument, document: BillingDocument) -> None:
+    rows = [["Description", "Quantity", "Unit price", "Tax", "Total"]] + [
+        [
+            line.description,
+            format_number(line.quantity),
+            format_money(line.unit_price, document.currency),
+            f"{format_number(line.tax_pct)}%",
+            format_money(line.total, document.currency),
+        ]
+        for line in document.lines
+    ]
+    pdf.apply_style(BODY)
+    # Numbers never wrap, and the description takes the remaining width.
+    _descriptions, *number_columns = zip(*rows, strict=True)
+    widths = [
+        max(map(pdf.get_string_width, column)) + 3 * CELL_PADDING for column in number_columns
+    ]
+    with pdf.table(
+        col_widths=(pdf.epw - sum(widths), *widths),
+        text_align=("LEFT", "RIGHT", "RIGHT", "RIGHT", "RIGHT"),
+        v_align="TOP",
+        borders_layout="HORIZONTAL_LINES",
+        headings_style=FontFace(size_pt=8, color=MUTED_COLOR, fill_color=FILL_COLOR),
+        line_height=5,
+        padding=CELL_PADDING,
+    ) as table:
+        for row in rows:
+            table.row(row)
+    pdf.draw_rule()
+
+
+def _write_totals(pdf: PdfDocument, document: BillingDocument, *, paid_amount: Decimal) -> None:
+    rows: list[tuple[str, Decimal, TextStyle]] = [
+        ("Subtotal", document.subtotal, BODY_MUTED),
+        ("Tax", document.tax, BODY_MUTED),
+        (f"Total ({document.currency})", document.total, BODY_STRONG if paid_amount else HEADING),
+    ]
+    if paid_amount:
+        rows += [
+            ("Paid", paid_amount, BODY_MUTED),
+            ("Balance due", document.total - paid_amount, HEADING),
+        ]
+    pdf.reserve_height(len(rows) * SECTION_GAP + CELL_PADDING)
+    pdf.set_xy(pdf.w - pdf.r_margin - CELL_PADDING - TOTALS_WIDTH, pdf.y + CELL_PADDING)
+    for label, amount, style in rows:
+        pdf.y = top = pdf.y + 1.5
+        pdf.write_text(label, style)
+        pdf.y = top
+        pdf.write_text(
+            format_money(amount, document.currency), style, width_mm=TOTALS_WIDTH, align=Align.R
+        )
+
+
+def _write_section(pdf: PdfDocument, heading: str, text: str) -> None:
+    if text:
+        pdf.ln(SECTION_GAP)
+        pdf.reserve_height(2 * SECTION_GAP)
+        pdf.write_text(heading, CAPTION)
+        pdf.write_text(text)
