@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from crewlane.core.discovery import import_domain_modules
 from crewlane.core.schemas import ErrorResponse
 from crewlane.core.settings import Settings
+from crewlane.http.callers import CallerMiddleware
 from crewlane.http.error_handlers import register_error_handlers
 from crewlane.http.middleware import BodyLimitErrorMiddleware, RequestLogMiddleware
 from crewlane.integrations.services import Services
@@ -43,6 +44,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.runtime = runtime
     app.state.event_hub = event_hub
     app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(CallerMiddleware, settings)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for module in import_domain_modules("router"):

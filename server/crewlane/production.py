@@ -5,7 +5,7 @@ from pydantic import ValidationError
 
 from crewlane.core.logging import configure_logging
 from crewlane.core.settings import Settings
-from crewlane.integrations.file_storage import DiskFileStorage
+from crewlane.integrations.file_storage import DiskFileStorage, FileStorage
 from crewlane.integrations.identity import (
     IdentityProvider,
     create_apple_provider,
@@ -23,6 +23,15 @@ def load_settings() -> Settings:
     except ValidationError as error:
         lines = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
         raise SystemExit("\n".join(lines)) from None
+
+
+def create_file_storage(settings: Settings) -> FileStorage:
+    if settings.s3_bucket is None:
+        return DiskFileStorage(settings.file_storage_directory)
+    # Imported here because boto3 adds tens of megabytes to each process.
+    from crewlane.integrations.s3_file_storage import S3FileStorage
+
+    return S3FileStorage(settings)
 
 
 def create_identity_providers(settings: Settings) -> dict[str, IdentityProvider]:
@@ -44,7 +53,7 @@ def create_identity_providers(settings: Settings) -> dict[str, IdentityProvider]
 
 def create_services(settings: Settings) -> Services:
     return Services(
-        file_storage=DiskFileStorage(settings.file_storage_directory),
+        file_storage=create_file_storage(settings),
         identity_providers=create_identity_providers(settings),
         mail_sender=SmtpMailSender(settings),
         push_sender=None,

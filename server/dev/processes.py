@@ -41,6 +41,7 @@ def build_server_environment(settings: Settings, *, port: int) -> dict[str, str]
         "SMTP_PORT": str(settings.smtp_port),
         "SMTP_SECURITY": "none",
         "MAIL_FROM": settings.mail_from,
+        "REQUESTS_PER_MINUTE": str(settings.requests_per_minute),
         "LOG_LEVEL": settings.log_level,
         "HOST": "127.0.0.1",
         "PORT": str(port),

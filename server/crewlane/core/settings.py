@@ -24,9 +24,16 @@ class Settings(BaseSettings):
     host: str = "127.0.0.1"
     port: int = 8000
     public_url: BaseUrl
+    requests_per_minute: int = 6000
     log_level: LogLevel = "INFO"
 
     file_storage_directory: Path = Path("var/files")
+    # With a bucket, files go to an S3-compatible store instead of the directory.
+    s3_bucket: str | None = None
+    s3_endpoint_url: str | None = None
+    s3_region: str = "us-east-1"
+    s3_access_key_id: str = ""
+    s3_secret_access_key: SecretStr = SecretStr("")
 
     smtp_host: str
     smtp_port: int = 587

@@ -5,14 +5,16 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Header, Query
+from fastapi.openapi.models import HTTPBearer
 from fastapi.requests import HTTPConnection
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.security.base import SecurityBase
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.accounts.models import UserSession
-from crewlane.accounts.sessions import decode_session_token, get_user_session
+from crewlane.accounts.sessions import get_user_session
 from crewlane.core.errors import AuthenticationError
 from crewlane.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest
+from crewlane.http import callers
 from crewlane.runtime import Runtime
 from crewlane.workspaces.access import authenticate_member
 from crewlane.workspaces.models import Membership
@@ -24,28 +26,34 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
 
 
 CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
 
 
-async def get_user_session_id(runtime: CurrentRuntime, credentials: BearerCredentials) -> UUID:
-    if credentials is None:
-        raise AuthenticationError("header Authorization has no bearer token")
-    return decode_session_token(credentials.credentials, settings=runtime.settings)
+class SessionToken(SecurityBase):
+    """Declares the bearer token in the OpenAPI file. `CallerMiddleware` has verified it."""
+
+    model = HTTPBearer()
+    scheme_name = "SessionToken"
+
+    async def __call__(self, connection: HTTPConnection) -> UUID:
+        user_session_id: UUID | None = connection.state.user_session_id
+        if user_session_id is None:
+            raise AuthenticationError("header Authorization has no valid bearer token")
+        return user_session_id
 
 
-UserSessionId = Annotated[UUID, Depends(get_user_session_id)]
+UserSessionId = Annotated[UUID, Depends(SessionToken())]
 
 
 async def open_workspace_session(
-    runtime: CurrentRuntime, workspace_id: Annotated[UUID, Header(alias="X-Workspace-Id")]
+    connection: HTTPConnection, workspace_id: Annotated[UUID, Header(alias="X-Workspace-Id")]
 ) -> AsyncIterator[AsyncSession]:
+    runtime = await get_runtime(connection)
     async with runtime.begin_workspace_transaction(workspace_id) as session:
         yield session
 
 
-async def open_unscoped_session(runtime: CurrentRuntime) -> AsyncIterator[AsyncSession]:
+async def open_unscoped_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    runtime = await get_runtime(connection)
     async with runtime.begin_unscoped_transaction() as session:
         yield session
 
@@ -77,7 +85,7 @@ async def get_page_request(
 
 
 async def get_client_address(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else "unknown"
+    return callers.get_client_address(connection)
 
 
 CurrentMembership = Annotated[Membership, Depends(get_current_membership)]

@@ -30,6 +30,10 @@ def create_error_response(
 
 
 async def handle_application_error(_request: Request, error: ApplicationError) -> JSONResponse:
+    return build_refusal_response(error)
+
+
+def build_refusal_response(error: ApplicationError) -> JSONResponse:
     logger.info("request_refused", code=error.code, detail=str(error))
     return create_error_response(
         error.status_code,
@@ -77,7 +81,7 @@ async def handle_data_error(_request: Request, error: database_errors.DataError)
 
 
 async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
-    logger.error("database_unavailable", exc_info=error)
+    logger.error("database_unavailable", detail=str(error).partition("\n")[0])
     return create_error_response(
         503,
         code="service_unavailable",
