@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout, spacing } from '../../config/theme';
+import { useTicketTextForm } from '../../hooks/Board/useTicketForms';
+import type { TicketData } from '../../types/board';
+import Button from '../Common/Button';
+import DiscardChangesGuard from '../Common/DiscardChangesGuard';
+import FormTextField from '../Common/FormTextField';
+
+interface TicketTextEditorProps {
+  ticket: TicketData;
+  onClose: () => void;
+}
+
+export default function TicketTextEditor({ ticket, onClose }: TicketTextEditorProps): ReactNode {
+  const form = useTicketTextForm(ticket, onClose);
+  return (
+    <View style={styles.editor}>
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={form.submitForm}
+      />
+      {ticket.description !== undefined && (
+        <FormTextField control={form.control} name="description" label="Description" multiline />
+      )}
+      <View style={layout.fieldRow}>
+        <Button label="Cancel" variant="secondary" onPress={onClose} style={layout.fill} />
+        <Button label="Save" onPress={form.submitForm} style={layout.fill} />
+      </View>
+      <DiscardChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ editor: { gap: spacing.md } });

@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { boardStyles } from './styles/boardStyles';
+import ArchivedProjectBanner from '../../components/Board/ArchivedProjectBanner';
+import CycleList from '../../components/Board/CycleList';
+import ModuleList from '../../components/Board/ModuleList';
+import ConfirmDialog from '../../components/Common/ConfirmDialog';
+import MenuButton from '../../components/Common/MenuButton';
+import Screen from '../../components/Common/Screen';
+import SegmentedControl from '../../components/Common/SegmentedControl';
+import StackHeader from '../../components/Common/StackHeader';
+import { useCanPlan, useProject, useSetProjectArchived } from '../../hooks/Board/useProjects';
+import { useDisclosure } from '../../hooks/Common/useDisclosure';
+import type { ScreenProps } from '../../types/routes';
+
+const SEGMENTS = [
+  { value: 'cycles', label: 'Cycles' },
+  { value: 'modules', label: 'Modules' },
+];
+
+export default function ProjectSettingsScreen({
+  route,
+  navigation,
+}: ScreenProps<'ProjectSettings'>): ReactNode {
+  const { projectId } = route.params;
+  const project = useProject(projectId);
+  const canPlan = useCanPlan(project);
+  const setArchived = useSetProjectArchived();
+  const archiveDialog = useDisclosure();
+  const [segment, setSegment] = useState('cycles');
+  return (
+    <Screen
+      header={
+        <StackHeader title={project?.name ?? 'Project'} subtitle={project?.key}>
+          {project && canPlan && (
+            <MenuButton
+              actions={[
+                {
+                  label: 'Rename project',
+                  icon: 'pencil-outline',
+                  onPress: () => navigation.navigate('ProjectForm', { project }),
+                },
+                {
+                  label: 'Archive project',
+                  icon: 'archive-outline',
+                  isDestructive: true,
+                  onPress: archiveDialog.open,
+                },
+              ]}
+            />
+          )}
+        </StackHeader>
+      }
+    >
+      <ArchivedProjectBanner project={project} />
+      <View style={boardStyles.selector}>
+        <SegmentedControl segments={SEGMENTS} value={segment} onChange={setSegment} />
+      </View>
+      {segment === 'cycles' ? (
+        <CycleList projectId={projectId} canPlan={canPlan} />
+      ) : (
+        <ModuleList projectId={projectId} canPlan={canPlan} />
+      )}
+      <ConfirmDialog
+        isOpen={archiveDialog.isOpen}
+        title="Archive this project?"
+        message="Its tickets become read-only. You can restore it at any time."
+        confirmLabel="Archive"
+        isDestructive
+        onConfirm={() => setArchived.mutate({ id: projectId, isArchived: true })}
+        onClose={archiveDialog.close}
+      />
+    </Screen>
+  );
+}
