@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import TicketCard from '../../../src/components/Board/TicketCard';
+import * as ticketCardModule from '../../../src/components/Board/TicketCard';
 import {
   fillField,
   openTab,
@@ -13,11 +13,6 @@ import { createAdmin } from '../../support/api';
 import { createTestProject, findInColumn, launchBoard } from '../../support/board';
 import { dragCard, getCardPoint } from '../../support/kanban';
 
-// The real card, wrapped so that its renders can be counted.
-jest.mock('../../../src/components/Board/TicketCard', () => ({
-  __esModule: true,
-  default: jest.fn(jest.requireActual('../../../src/components/Board/TicketCard').default),
-}));
 
 async function openTicket(fields = {}) {
   const project = await createTestProject();
@@ -49,6 +44,7 @@ test('a new workspace gets its first project and ticket', async () => {
 });
 
 test('a move on another device appears, and renders only the moved card', async () => {
+  const renderSpy = jest.spyOn(ticketCardModule, 'default');
   const project = await createTestProject();
   await project.createTicket('Group lamps');
   const ticket = await project.createTicket('Retry pairing', { assigneeId: project.admin.id });
@@ -56,12 +52,12 @@ test('a move on another device appears, and renders only the moved card', async 
   await screen.findByRole('button', { name: /Retry pairing.*Ada Admin/ });
   await project.updateTicket(ticket, { points: 3 });
   await screen.findByRole('button', { name: /Retry pairing.*3 pts/ });
-  TicketCard.mockClear();
+  renderSpy.mockClear();
 
   await project.updateTicket(ticket, { status: 'done' });
 
   await findInColumn('done', 'Retry pairing');
-  expect(new Set(TicketCard.mock.calls.map(([props]) => props.ticket.title))).toEqual(
+  expect(new Set(renderSpy.mock.calls.map(([props]) => props.ticket.title))).toEqual(
     new Set(['Retry pairing']),
   );
 });
