@@ -56,6 +56,7 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['@config-plugins/react-native-webrtc', mediaReasons],
+    './plugins/withBackgroundCalls',
     '@react-native-community/datetimepicker',
     'expo-localization',
     'expo-web-browser',

@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import App from './App';
 import { environment } from './src/config/environment';
 import { createCrashReporter } from './src/services/crashReporter';
+import { webRtcTransport } from './src/services/huddles/webRtcTransport';
 import { deviceServices, type Services } from './src/services/services';
 
 if (!environment.serverUrl) {
@@ -14,6 +15,7 @@ const services: Services = {
   ...deviceServices,
   serverUrl: environment.serverUrl,
   crashReporter: createCrashReporter(environment.hasCrashlytics),
+  mediaTransport: webRtcTransport,
   push: null,
 };
 

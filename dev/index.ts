@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import App from '../App';
 import { setUpBrowserPreview } from './browser/setUpBrowserPreview';
+import { FakeMediaTransport } from './fakeMediaTransport';
 import { createFakePush } from './fakePush';
 import { environment } from '../src/config/environment';
 import { deviceServices, type Services } from '../src/services/services';
@@ -16,6 +17,7 @@ const services: Services = {
   serverUrl:
     environment.serverUrl || `http://${expoHost}:${Constants.expoConfig?.extra?.serverPort}`,
   crashReporter: { reportError: console.error },
+  mediaTransport: new FakeMediaTransport(),
   push: createFakePush(deviceServices.appLinks),
   ...(Platform.OS === 'web' && setUpBrowserPreview()),
 };

@@ -3,6 +3,7 @@ import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserFilePicker, browserFileSystem } from './browserFiles';
 import { copyText } from '../../src/services/feedback';
 import type { Services } from '../../src/services/services';
+import { FakeMediaTransport } from '../fakeMediaTransport';
 
 const TOKEN_KEY = 'token';
 
@@ -13,18 +14,26 @@ const PREVIEW_CSS = `
   * { scrollbar-width: none }
 `;
 
-/** Returns the stand-ins that a browser needs. `?server=` names another API. */
+/**
+ * Returns the stand-ins that a browser needs. `?server=` names another API, and `?deny=camera` or
+ * `?deny=microphone` refuses that permission to huddles.
+ */
 export function setUpBrowserPreview(): Partial<Services> {
   document.head.append(
     Object.assign(document.createElement('style'), { textContent: PREVIEW_CSS }),
   );
-  const serverUrl = new URLSearchParams(location.search).get('server');
+  const parameters = new URLSearchParams(location.search);
+  const serverUrl = parameters.get('server');
   return {
     ...(serverUrl && { serverUrl }),
     authBrowser: createHeadlessAuthBrowser(() => prompt('Sign in as', 'robin@halden.example')),
     DateTimePicker: BrowserDateTimePicker,
     filePicker: browserFilePicker,
     fileSystem: browserFileSystem,
+    mediaTransport: new FakeMediaTransport({
+      hasMicrophone: !parameters.has('deny', 'microphone'),
+      hasCamera: !parameters.has('deny', 'camera'),
+    }),
     connectivity: {
       addListener(listener) {
         const controller = new AbortController();

@@ -6,6 +6,7 @@ import { type Connectivity, nativeConnectivity } from './connectivity';
 import type { CrashReporter } from './crashReporter';
 import { type FilePicker, nativeFilePicker } from './filePicker';
 import { type FileSystem, nativeFileSystem } from './fileSystem';
+import type { MediaTransport } from './huddles/mediaTransport';
 import NativeDateTimePicker, { type DateTimePickerProps } from './NativeDateTimePicker';
 import type { PushService } from './push';
 import { nativeShareSheet, type ShareSheet } from './shareSheet';
@@ -21,6 +22,7 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   filePicker: FilePicker;
   fileSystem: FileSystem;
+  mediaTransport: MediaTransport;
   /** Null until the operator adds an adapter for a push vendor. */
   push: PushService | null;
   shareSheet: ShareSheet;

@@ -5,6 +5,7 @@ import { InMemoryFileSystem } from './InMemoryFileSystem';
 import { NetworkProxy } from './NetworkProxy';
 import './setUpAppTests';
 import App from '../../App';
+import { FakeMediaTransport } from '../../dev/fakeMediaTransport';
 import { createFakePush } from '../../dev/fakePush';
 import { createHeadlessAuthBrowser } from '../../dev/headlessAuthBrowser';
 import { deviceServices } from '../../src/services/services';
@@ -40,6 +41,7 @@ class TestPhone {
       ...deviceServices,
       appLinks,
       authBrowser: createHeadlessAuthBrowser(() => this.providerEmail),
+      mediaTransport: new FakeMediaTransport(),
       push: createFakePush(appLinks),
       serverUrl: this.network.url,
       fileSystem: this.fileSystem,

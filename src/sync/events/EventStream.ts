@@ -18,6 +18,7 @@ type FrameListener = (frame: ServerFrame) => void;
 /** Delivers each event of a workspace once and in order, by socket or else by polling. */
 export class EventStream {
   private readonly listeners = new Set<FrameListener>();
+  private readonly socketListeners = new Set<() => void>();
   private readonly abortController = new AbortController();
   private cursor?: number;
   private socket?: SocketTransport;
@@ -66,6 +67,12 @@ export class EventStream {
     return () => this.listeners.delete(listener);
   }
 
+  /** Calls `listener` when the socket opens or drops. Returns a function that removes it. */
+  addSocketListener(listener: () => void): () => void {
+    this.socketListeners.add(listener);
+    return () => this.socketListeners.delete(listener);
+  }
+
   /** Returns false, and drops `frame`, while the socket is down. */
   sendFrame(frame: ClientFrame): boolean {
     if (this.isSocketReady) {
@@ -91,11 +98,18 @@ export class EventStream {
     clearTimeout(this.reconnectTimer);
     this.socket?.close();
     this.socket = undefined;
-    this.isSocketReady = false;
+    this.setSocketReady(false);
+  }
+
+  private setSocketReady(isSocketReady: boolean): void {
+    if (this.isSocketReady !== isSocketReady) {
+      this.isSocketReady = isSocketReady;
+      this.socketListeners.forEach((listener) => listener());
+    }
   }
 
   private handleFrame(frame: ServerFrame): void {
-    this.isSocketReady = true;
+    this.setSocketReady(true);
     this.failureCount = 0;
     this.stopPolling();
     setServerReachable(true);

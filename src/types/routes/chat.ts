@@ -1,3 +1,12 @@
 export type ChatRoutes = {
   Channel: { channelId: string; messageId?: string };
+  Thread: { channelId: string; threadId: string };
+  ChannelForm: { channelId: string } | undefined;
+  NewConversation: undefined;
+  ChannelDetails: { channelId: string };
+  ChannelMembers: { channelId: string };
+  ChannelFiles: { channelId: string };
+  ReportMessage: { messageId: string };
+  MessageReports: undefined;
+  Huddle: undefined;
 };

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../config/theme';
+import { useHuddleStore } from '../../stores/huddleStore';
+import Banner from '../Common/Banner';
+
+export default function PermissionNotice(): ReactNode {
+  const { hasMicrophone, hasCamera } = useHuddleStore(({ permissions }) => permissions);
+  if (hasMicrophone && hasCamera) {
+    return null;
+  }
+  const listenOnlyReason = hasCamera
+    ? 'Microphone access is turned off.'
+    : 'Microphone and camera access are turned off.';
+  return (
+    <View style={styles.notice}>
+      <Banner
+        isInset
+        tone="warning"
+        icon={hasMicrophone ? 'video-off-outline' : 'microphone-off'}
+        title={hasMicrophone ? 'You joined with audio only' : 'You joined to listen only'}
+        message={hasMicrophone ? 'Camera access is turned off.' : listenOnlyReason}
+        action={{ label: 'Settings', onPress: () => Linking.openSettings() }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

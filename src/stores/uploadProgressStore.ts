@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+/** The sent fraction of each attachment that is being uploaded, by the file's `uri`. */
+export const useUploadProgressStore = create<Record<string, number>>(() => ({}));
+
+export function setUploadProgress(uri: string, sentFraction: number): void {
+  useUploadProgressStore.setState({ [uri]: sentFraction });
+}
+
+export function clearUploadProgress(uri: string): void {
+  useUploadProgressStore.setState(({ [uri]: _, ...otherUploads }) => otherUploads, true);
+}
