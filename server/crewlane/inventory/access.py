@@ -6,26 +6,18 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.errors import NotFoundError
 from crewlane.core.permissions import Permission
+from crewlane.core.records import get_record
 from crewlane.inventory.models import InventoryCategory, InventoryItem
 from crewlane.workspaces.access import require_permission
 from crewlane.workspaces.models import Membership
 
 
 async def get_category(
-    session: AsyncSession, *, membership: Membership, category_id: UUID, field: str | None = None
+    session: AsyncSession, *, membership: Membership, category_id: UUID
 ) -> InventoryCategory:
-    statement = select(InventoryCategory).where(
-        InventoryCategory.workspace_id == membership.workspace_id,
-        InventoryCategory.id == category_id,
+    return await get_record(
+        session, InventoryCategory, workspace_id=membership.workspace_id, record_id=category_id
     )
-    category = (await session.exec(statement)).first()
-    if category is None:
-        raise NotFoundError(
-            f"category_id={category_id} does not exist",
-            message="This category no longer exists.",
-            field=field,
-        )
-    return category
 
 
 async def get_items_for_update(

@@ -1,13 +1,13 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.constraints import flush_or_raise
 from crewlane.core.pagination import PageRequest, fetch_page
 from crewlane.core.permissions import Permission
+from crewlane.core.records import delete_unreferenced_record
 from crewlane.inventory.access import get_category
 from crewlane.inventory.errors import CategoryNotEmptyError, DuplicateCategoryError
 from crewlane.inventory.events import record_inventory_change
@@ -62,11 +62,7 @@ async def delete_category(
 ) -> None:
     category = await get_category(session, membership=membership, category_id=category_id)
     require_permission(membership, Permission.WRITE_INVENTORY)
-    await session.delete(category)
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        raise CategoryNotEmptyError(f"category_id={category_id} has items") from error
+    await delete_unreferenced_record(session, category, error_class=CategoryNotEmptyError)
     record_inventory_change(session, workspace_id=membership.workspace_id, record_id=category_id)
 
 

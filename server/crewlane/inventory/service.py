@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, true
-from sqlmodel import func, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.columns import get_response_columns
@@ -10,6 +10,7 @@ from crewlane.core.constraints import flush_or_raise
 from crewlane.core.errors import NotFoundError
 from crewlane.core.pagination import PageRequest, fetch_page
 from crewlane.core.permissions import Permission
+from crewlane.core.text_search import build_contains_condition
 from crewlane.inventory.access import get_category, get_item_for_update
 from crewlane.inventory.errors import DuplicateSkuError
 from crewlane.inventory.events import notify_if_newly_low, record_inventory_change
@@ -69,9 +70,9 @@ async def list_items(
         statement = statement.where(InventoryItem.category_name == category.name)
     if item_filter.is_low_stock:
         statement = statement.where(IS_LOW_STOCK)
-    searched_text = func.lower(func.unaccent(InventoryItem.name + " " + InventoryItem.sku))
-    for word in item_filter.query.split():
-        statement = statement.where(func.strpos(searched_text, func.lower(func.unaccent(word))) > 0)
+    statement = statement.where(
+        build_contains_condition(item_filter.query, col(InventoryItem.name), col(InventoryItem.sku))
+    )
     order_by: list[Any] = [InventoryItem.category_name, InventoryItem.name, InventoryItem.id]
     return InventoryItemPage.model_validate(
         await fetch_page(session, statement, page=page, order_by=order_by)
@@ -94,9 +95,7 @@ async def create_item(
     session: AsyncSession, *, membership: Membership, request: InventoryItemCreate
 ) -> InventoryItemResponse:
     require_permission(membership, Permission.WRITE_INVENTORY)
-    category = await get_category(
-        session, membership=membership, category_id=request.category_id, field="categoryId"
-    )
+    category = await get_category(session, membership=membership, category_id=request.category_id)
     item = InventoryItem(
         workspace_id=membership.workspace_id, category_name=category.name, **dict(request)
     )
@@ -123,7 +122,7 @@ async def update_item(
     changes = request.get_changes()
     if "category_id" in changes:
         category = await get_category(
-            session, membership=membership, category_id=request.category_id, field="categoryId"
+            session, membership=membership, category_id=request.category_id
         )
         changes["category_name"] = category.name
     item.sqlmodel_update(changes)

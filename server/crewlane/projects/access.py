@@ -5,6 +5,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.errors import NotFoundError
+from crewlane.core.records import get_record
 from crewlane.projects.errors import ProjectArchivedError
 from crewlane.projects.models import Cycle, Module, Project
 from crewlane.workspaces.models import Membership
@@ -15,17 +16,13 @@ ChildT = TypeVar("ChildT", Cycle, Module)
 async def get_project(
     session: AsyncSession, *, membership: Membership, project_id: UUID, for_update: bool = False
 ) -> Project:
-    statement = select(Project).where(
-        Project.workspace_id == membership.workspace_id, Project.id == project_id
+    return await get_record(
+        session,
+        Project,
+        workspace_id=membership.workspace_id,
+        record_id=project_id,
+        for_update=for_update,
     )
-    if for_update:
-        statement = statement.with_for_update(key_share=True).execution_options(
-            populate_existing=True
-        )
-    project = (await session.exec(statement)).first()
-    if project is None:
-        raise NotFoundError(f"project_id={project_id} does not exist")
-    return project
 
 
 async def get_writable_project(

@@ -4,6 +4,7 @@ from sqlalchemy import bindparam
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewlane.core.records import get_record
 from crewlane.projects.access import check_not_archived, get_cycle, get_module
 from crewlane.projects.models import Project
 from crewlane.tickets.errors import TicketNotFoundError
@@ -23,13 +24,9 @@ _TICKET_FOR_UPDATE = (
 
 
 async def get_ticket(session: AsyncSession, *, membership: Membership, ticket_id: UUID) -> Ticket:
-    statement = select(Ticket).where(
-        Ticket.workspace_id == membership.workspace_id, Ticket.id == ticket_id
+    return await get_record(
+        session, Ticket, workspace_id=membership.workspace_id, record_id=ticket_id
     )
-    ticket = (await session.exec(statement)).first()
-    if ticket is None:
-        raise TicketNotFoundError(ticket_id)
-    return ticket
 
 
 async def get_writable_ticket(

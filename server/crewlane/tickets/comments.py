@@ -5,9 +5,10 @@ from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.clock import get_current_time
-from crewlane.core.errors import NotFoundError, PermissionDeniedError
+from crewlane.core.errors import PermissionDeniedError
 from crewlane.core.pagination import PageRequest, RowPage, fetch_page
 from crewlane.core.record_types import RecordType
+from crewlane.core.records import get_record
 from crewlane.events.models import EventType
 from crewlane.events.service import record_event
 from crewlane.notifications.models import Notification, NotificationKind
@@ -103,13 +104,13 @@ async def delete_comment(
 async def _get_own_comment(
     session: AsyncSession, *, membership: Membership, comment_id: UUID
 ) -> Comment:
-    comment = await session.get(
-        Comment, {"workspace_id": membership.workspace_id, "id": comment_id}, with_for_update=True
+    comment = await get_record(
+        session,
+        Comment,
+        workspace_id=membership.workspace_id,
+        record_id=comment_id,
+        for_update=True,
     )
-    if comment is None:
-        raise NotFoundError(
-            f"comment_id={comment_id} does not exist", message="This comment was deleted."
-        )
     if comment.author_id != membership.user_id:
         raise PermissionDeniedError(
             f"user_id={membership.user_id} did not write comment_id={comment_id}",

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import Field
+from sqlmodel import Field, text
 
 from crewlane.core.models import (
     WorkspaceRecord,
@@ -54,6 +54,7 @@ class Ticket(WorkspaceRecord, table=True):
         create_record_foreign_key("project_id", "projects", on_delete="CASCADE"),
         create_record_foreign_key("cycle_id", "cycles", on_delete="SET NULL"),
         create_record_foreign_key("module_id", "modules", on_delete="SET NULL"),
+        create_record_foreign_key("source_message_id", "messages", on_delete="SET NULL"),
         create_member_foreign_key("assignee_id"),
         create_member_foreign_key("created_by"),
         UniqueConstraint("workspace_id", "project_id", "number"),
@@ -63,6 +64,12 @@ class Ticket(WorkspaceRecord, table=True):
         _create_column_index("cycle", "cycle_id"),
         _create_column_index("module", "module_id"),
         _create_column_index("assignee", "assignee_id"),
+        Index(
+            "ix_tickets_source_message",
+            "workspace_id",
+            "source_message_id",
+            postgresql_where=text("source_message_id IS NOT NULL"),
+        ),
     )
 
     project_id: UUID
@@ -78,6 +85,7 @@ class Ticket(WorkspaceRecord, table=True):
     due_date: date | None = None
     completed_at: datetime | None = None
     sort_key: float
+    source_message_id: UUID | None = None
     created_by: UUID
 
 

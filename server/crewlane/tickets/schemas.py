@@ -28,6 +28,7 @@ class TicketCreate(ApiModel):
     cycle_id: UUID | None = None
     module_id: UUID | None = None
     due_date: CalendarDate | None = None
+    source_message_id: UUID | None = None
 
 
 class TicketUpdate(PatchRequest):
@@ -68,7 +69,13 @@ class TicketResponse(TicketSummary):
     created_at: datetime
 
 
+class TicketSourceMessage(ApiModel):
+    id: UUID
+    channel_id: UUID
+
+
 class TicketDetails(TicketResponse):
+    source_message: TicketSourceMessage | None
     attachments: list[FileAssetResponse]
     comment_count: int
 

@@ -1,9 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewlane.chat.access import build_channel_access_condition, get_message
+from crewlane.chat.models import Channel, Message
 from crewlane.core.clock import get_current_time
 from crewlane.core.record_types import RecordType
 from crewlane.core.settings import Settings
@@ -21,7 +23,7 @@ from crewlane.tickets.history import record_edit_once
 from crewlane.tickets.models import Ticket, TicketStatus, TicketTombstone
 from crewlane.tickets.ordering import allocate_sort_key, get_top_sort_key
 from crewlane.tickets.progress import PROGRESS_FIELDS, freeze_ended_cycles
-from crewlane.tickets.schemas import TicketCreate, TicketDetails, TicketUpdate
+from crewlane.tickets.schemas import TicketCreate, TicketDetails, TicketSourceMessage, TicketUpdate
 from crewlane.workspaces.models import Membership
 
 
@@ -32,6 +34,7 @@ async def get_ticket_details(
     files = await list_attached_files(session, ticket=ticket)
     return TicketDetails(
         **ticket.model_dump(),
+        source_message=await _find_readable_source(session, membership=membership, ticket=ticket),
         attachments=[
             build_file_response(file, user_id=membership.user_id, settings=settings)
             for file in files
@@ -55,6 +58,8 @@ async def create_ticket(
     await check_references(
         session, membership=membership, project_id=project_id, references=request
     )
+    if request.source_message_id is not None:
+        await get_message(session, membership=membership, message_id=request.source_message_id)
     await freeze_ended_cycles(session, membership=membership, cycle_ids={request.cycle_id})
     ticket = Ticket(
         **request.model_dump(by_alias=False, exclude={"client_id"}),
@@ -131,3 +136,22 @@ async def delete_ticket(session: AsyncSession, *, membership: Membership, ticket
 
 def get_completion_time(status: TicketStatus) -> datetime | None:
     return get_current_time() if status == TicketStatus.DONE else None
+
+
+async def _find_readable_source(
+    session: AsyncSession, *, membership: Membership, ticket: Ticket
+) -> TicketSourceMessage | None:
+    if ticket.source_message_id is None:
+        return None
+    statement = (
+        select(Message.id, Message.channel_id)
+        .join(Channel)
+        .where(
+            Message.workspace_id == ticket.workspace_id,
+            Message.id == ticket.source_message_id,
+            col(Message.deleted_at).is_(None),
+            build_channel_access_condition(membership.user_id),
+        )
+    )
+    row = (await session.exec(statement)).first()
+    return TicketSourceMessage.model_validate(row) if row else None

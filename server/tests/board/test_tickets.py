@@ -15,6 +15,7 @@ from tests.board.support import (
     post_ticket,
     update_ticket,
 )
+from tests.chat.support import create_channel, send_message
 
 
 async def test_concurrent_creation_never_repeats_a_number(member, project):
@@ -135,6 +136,19 @@ async def test_deleting_a_ticket_withdraws_its_notifications(admin, member, proj
     await admin.delete(f"/tickets/{ticket['id']}")
 
     assert await member.list_items("/notifications") == []
+
+
+async def test_source_message_is_linked_only_for_readers_of_its_channel(admin, member, project):
+    channel = await create_channel(admin, private_members=[])
+    message = await send_message(admin, channel)
+
+    ticket = await create_ticket(admin, project, sourceMessageId=message["id"])
+
+    assert (await get_ticket(admin, ticket))["sourceMessage"] == {
+        "id": message["id"],
+        "channelId": channel["id"],
+    }
+    assert (await get_ticket(member, ticket))["sourceMessage"] is None
 
 
 async def test_every_member_can_download_an_attachment(admin, member, ticket):

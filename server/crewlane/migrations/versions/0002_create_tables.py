@@ -833,6 +833,53 @@ def upgrade() -> None:
     )
     op.execute("CALL isolate_workspace_table('cycle_snapshots')")
     op.create_table(
+        "meetings",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("agenda", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("location", sa.String(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_meetings_times")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "channel_id"],
+            ["channels.workspace_id", "channels.id"],
+            name=op.f("fk_meetings_workspace_id_channel_id"),
+            ondelete="SET NULL (channel_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_meetings_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_meetings_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_meetings")),
+    )
+    op.execute("CALL isolate_workspace_table('meetings')")
+    op.create_index(
+        "ix_meetings_reminder",
+        "meetings",
+        ["reminder_due_at"],
+        unique=False,
+        postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_meetings_starts_at", "meetings", ["workspace_id", "starts_at", "id"], unique=False
+    )
+    op.create_table(
         "messages",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1089,163 +1136,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "tickets",
-        sa.Column("workspace_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("project_id", sa.Uuid(), nullable=False),
-        sa.Column("number", sa.Integer(), nullable=False),
-        sa.Column("title", sa.String(), nullable=False),
-        sa.Column("description", sa.String(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "backlog",
-                "todo",
-                "in_progress",
-                "review",
-                "done",
-                name="ticket_status",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "priority",
-            sa.Enum(
-                "none",
-                "low",
-                "medium",
-                "high",
-                "urgent",
-                name="ticket_priority",
-                native_enum=False,
-                create_constraint=True,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("points", sa.Integer(), nullable=False),
-        sa.Column("assignee_id", sa.Uuid(), nullable=True),
-        sa.Column("cycle_id", sa.Uuid(), nullable=True),
-        sa.Column("module_id", sa.Uuid(), nullable=True),
-        sa.Column("due_date", sa.Date(), nullable=True),
-        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("sort_key", sa.Float(), nullable=False),
-        sa.Column("created_by", sa.Uuid(), nullable=False),
-        sa.CheckConstraint(
-            "(status = 'done') = (completed_at IS NOT NULL)", name=op.f("ck_tickets_completed_at")
-        ),
-        sa.CheckConstraint("points BETWEEN 0 AND 21", name=op.f("ck_tickets_points")),
-        sa.ForeignKeyConstraint(
-            ["workspace_id", "assignee_id"],
-            ["memberships.workspace_id", "memberships.user_id"],
-            name=op.f("fk_tickets_workspace_id_assignee_id"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id", "created_by"],
-            ["memberships.workspace_id", "memberships.user_id"],
-            name=op.f("fk_tickets_workspace_id_created_by"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id", "cycle_id"],
-            ["cycles.workspace_id", "cycles.id"],
-            name=op.f("fk_tickets_workspace_id_cycle_id"),
-            ondelete="SET NULL (cycle_id)",
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id", "module_id"],
-            ["modules.workspace_id", "modules.id"],
-            name=op.f("fk_tickets_workspace_id_module_id"),
-            ondelete="SET NULL (module_id)",
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id", "project_id"],
-            ["projects.workspace_id", "projects.id"],
-            name=op.f("fk_tickets_workspace_id_project_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id"],
-            ["workspaces.id"],
-            name=op.f("fk_tickets_workspace_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_tickets")),
-        sa.UniqueConstraint(
-            "workspace_id",
-            "project_id",
-            "number",
-            name=op.f("uq_tickets_workspace_id_project_id_number"),
-        ),
-    )
-    op.execute("CALL isolate_workspace_table('tickets')")
-    op.create_index(
-        "ix_tickets_assignee",
-        "tickets",
-        ["workspace_id", "assignee_id", "project_id", "status", "sort_key", "id"],
-        unique=False,
-        postgresql_include=["points"],
-    )
-    op.create_index(
-        "ix_tickets_board",
-        "tickets",
-        ["workspace_id", "project_id", "status", "sort_key", "id"],
-        unique=False,
-        postgresql_include=["points"],
-    )
-    op.create_index(
-        "ix_tickets_cycle",
-        "tickets",
-        ["workspace_id", "cycle_id", "project_id", "status", "sort_key", "id"],
-        unique=False,
-        postgresql_include=["points"],
-    )
-    op.create_index(
-        "ix_tickets_module",
-        "tickets",
-        ["workspace_id", "module_id", "project_id", "status", "sort_key", "id"],
-        unique=False,
-        postgresql_include=["points"],
-    )
-    op.create_table(
-        "comments",
-        sa.Column("workspace_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("ticket_id", sa.Uuid(), nullable=False),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("body", sa.String(), nullable=False),
-        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["workspace_id", "author_id"],
-            ["memberships.workspace_id", "memberships.user_id"],
-            name=op.f("fk_comments_workspace_id_author_id"),
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id", "ticket_id"],
-            ["tickets.workspace_id", "tickets.id"],
-            name=op.f("fk_comments_workspace_id_ticket_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id"],
-            ["workspaces.id"],
-            name=op.f("fk_comments_workspace_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_comments")),
-    )
-    op.execute("CALL isolate_workspace_table('comments')")
-    op.create_index(
-        "ix_comments_ticket",
-        "comments",
-        ["workspace_id", "ticket_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_table(
         "documents",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1420,6 +1310,47 @@ def upgrade() -> None:
         ["workspace_id", "source_message_id"],
         unique=False,
     )
+    op.create_table(
+        "meeting_invitees",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "rsvp",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                name="rsvp",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "meeting_id"],
+            ["meetings.workspace_id", "meetings.id"],
+            name=op.f("fk_meeting_invitees_workspace_id_meeting_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "user_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_meeting_invitees_workspace_id_user_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_meeting_invitees_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "meeting_id", "user_id", name=op.f("pk_meeting_invitees")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('meeting_invitees')")
     op.create_table(
         "message_attachments",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -1632,77 +1563,215 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "ticket_attachments",
+        "tickets",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
-        sa.Column("ticket_id", sa.Uuid(), nullable=False),
-        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("description", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "backlog",
+                "todo",
+                "in_progress",
+                "review",
+                "done",
+                name="ticket_status",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "priority",
+            sa.Enum(
+                "none",
+                "low",
+                "medium",
+                "high",
+                "urgent",
+                name="ticket_priority",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("cycle_id", sa.Uuid(), nullable=True),
+        sa.Column("module_id", sa.Uuid(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sort_key", sa.Float(), nullable=False),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'done') = (completed_at IS NOT NULL)", name=op.f("ck_tickets_completed_at")
+        ),
+        sa.CheckConstraint("points BETWEEN 0 AND 21", name=op.f("ck_tickets_points")),
         sa.ForeignKeyConstraint(
-            ["workspace_id", "file_id"],
-            ["file_assets.workspace_id", "file_assets.id"],
-            name=op.f("fk_ticket_attachments_workspace_id_file_id"),
+            ["workspace_id", "assignee_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_tickets_workspace_id_assignee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_tickets_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "cycle_id"],
+            ["cycles.workspace_id", "cycles.id"],
+            name=op.f("fk_tickets_workspace_id_cycle_id"),
+            ondelete="SET NULL (cycle_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "module_id"],
+            ["modules.workspace_id", "modules.id"],
+            name=op.f("fk_tickets_workspace_id_module_id"),
+            ondelete="SET NULL (module_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "project_id"],
+            ["projects.workspace_id", "projects.id"],
+            name=op.f("fk_tickets_workspace_id_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "source_message_id"],
+            ["messages.workspace_id", "messages.id"],
+            name=op.f("fk_tickets_workspace_id_source_message_id"),
+            ondelete="SET NULL (source_message_id)",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_tickets_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_tickets")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "project_id",
+            "number",
+            name=op.f("uq_tickets_workspace_id_project_id_number"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('tickets')")
+    op.create_index(
+        "ix_tickets_assignee",
+        "tickets",
+        ["workspace_id", "assignee_id", "project_id", "status", "sort_key", "id"],
+        unique=False,
+        postgresql_include=["points"],
+    )
+    op.create_index(
+        "ix_tickets_board",
+        "tickets",
+        ["workspace_id", "project_id", "status", "sort_key", "id"],
+        unique=False,
+        postgresql_include=["points"],
+    )
+    op.create_index(
+        "ix_tickets_cycle",
+        "tickets",
+        ["workspace_id", "cycle_id", "project_id", "status", "sort_key", "id"],
+        unique=False,
+        postgresql_include=["points"],
+    )
+    op.create_index(
+        "ix_tickets_module",
+        "tickets",
+        ["workspace_id", "module_id", "project_id", "status", "sort_key", "id"],
+        unique=False,
+        postgresql_include=["points"],
+    )
+    op.create_index(
+        "ix_tickets_source_message",
+        "tickets",
+        ["workspace_id", "source_message_id"],
+        unique=False,
+        postgresql_where=sa.text("source_message_id IS NOT NULL"),
+    )
+    op.create_table(
+        "action_items",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("is_done", sa.Boolean(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "assignee_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_action_items_workspace_id_assignee_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "meeting_id"],
+            ["meetings.workspace_id", "meetings.id"],
+            name=op.f("fk_action_items_workspace_id_meeting_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["workspace_id", "ticket_id"],
             ["tickets.workspace_id", "tickets.id"],
-            name=op.f("fk_ticket_attachments_workspace_id_ticket_id"),
-            ondelete="CASCADE",
+            name=op.f("fk_action_items_workspace_id_ticket_id"),
+            ondelete="SET NULL (ticket_id)",
         ),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
             ["workspaces.id"],
-            name=op.f("fk_ticket_attachments_workspace_id"),
+            name=op.f("fk_action_items_workspace_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint(
-            "workspace_id", "ticket_id", "file_id", name=op.f("pk_ticket_attachments")
-        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_action_items")),
     )
-    op.execute("CALL isolate_workspace_table('ticket_attachments')")
+    op.execute("CALL isolate_workspace_table('action_items')")
     op.create_index(
-        "ix_ticket_attachments_file",
-        "ticket_attachments",
-        ["workspace_id", "file_id"],
-        unique=False,
+        "ix_action_items_meeting", "action_items", ["workspace_id", "meeting_id"], unique=False
+    )
+    op.create_index(
+        "ix_action_items_ticket", "action_items", ["workspace_id", "ticket_id"], unique=False
     )
     op.create_table(
-        "ticket_edits",
+        "comments",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ticket_id", sa.Uuid(), nullable=False),
-        sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["workspace_id", "author_id"],
             ["memberships.workspace_id", "memberships.user_id"],
-            name=op.f("fk_ticket_edits_workspace_id_author_id"),
+            name=op.f("fk_comments_workspace_id_author_id"),
         ),
         sa.ForeignKeyConstraint(
             ["workspace_id", "ticket_id"],
             ["tickets.workspace_id", "tickets.id"],
-            name=op.f("fk_ticket_edits_workspace_id_ticket_id"),
+            name=op.f("fk_comments_workspace_id_ticket_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
             ["workspaces.id"],
-            name=op.f("fk_ticket_edits_workspace_id"),
+            name=op.f("fk_comments_workspace_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_ticket_edits")),
-        sa.UniqueConstraint(
-            "workspace_id",
-            "ticket_id",
-            "client_id",
-            name=op.f("uq_ticket_edits_workspace_id_ticket_id_client_id"),
-        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_comments")),
     )
-    op.execute("CALL isolate_workspace_table('ticket_edits')")
+    op.execute("CALL isolate_workspace_table('comments')")
     op.create_index(
-        "ix_ticket_edits_history",
-        "ticket_edits",
+        "ix_comments_ticket",
+        "comments",
         ["workspace_id", "ticket_id", "created_at", "id"],
         unique=False,
     )
@@ -1837,6 +1906,81 @@ def upgrade() -> None:
         ),
     )
     op.execute("CALL isolate_workspace_table('huddle_participants')")
+    op.create_table(
+        "ticket_attachments",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_ticket_attachments_workspace_id_file_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "ticket_id"],
+            ["tickets.workspace_id", "tickets.id"],
+            name=op.f("fk_ticket_attachments_workspace_id_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_ticket_attachments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "workspace_id", "ticket_id", "file_id", name=op.f("pk_ticket_attachments")
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('ticket_attachments')")
+    op.create_index(
+        "ix_ticket_attachments_file",
+        "ticket_attachments",
+        ["workspace_id", "file_id"],
+        unique=False,
+    )
+    op.create_table(
+        "ticket_edits",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "author_id"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_ticket_edits_workspace_id_author_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "ticket_id"],
+            ["tickets.workspace_id", "tickets.id"],
+            name=op.f("fk_ticket_edits_workspace_id_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_ticket_edits_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_ticket_edits")),
+        sa.UniqueConstraint(
+            "workspace_id",
+            "ticket_id",
+            "client_id",
+            name=op.f("uq_ticket_edits_workspace_id_ticket_id_client_id"),
+        ),
+    )
+    op.execute("CALL isolate_workspace_table('ticket_edits')")
+    op.create_index(
+        "ix_ticket_edits_history",
+        "ticket_edits",
+        ["workspace_id", "ticket_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "deal_notes",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),

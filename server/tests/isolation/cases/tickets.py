@@ -5,6 +5,7 @@ from tests.board.support import (
     create_project,
     create_ticket,
 )
+from tests.chat.support import create_channel, send_message
 from tests.isolation.cases.projects import create_cycle_id, create_module_id, create_project_path
 
 
@@ -47,6 +48,8 @@ async def build_list_tickets_request(caller, foreign):
 
 async def build_create_ticket_request(caller, foreign):
     positions = await list_id_positions(caller, foreign, create_project_path)
+    message = await send_message(foreign, await create_channel(foreign))
+    positions.append((await create_project_path(caller), {"sourceMessageId": message["id"]}))
     return [
         caller.build_request("POST", f"{path}/tickets", json=build_body(title="A", **fields))
         for path, fields in positions
