@@ -1,0 +1,73 @@
+import type { InventoryCategoryResponse } from '../../../src/api/generated';
+import { Phone, type Scenarios } from '../Phone';
+
+async function openInventory(phone: Phone): Promise<void> {
+  await phone.openTab('More');
+  await phone.pressControl('Inventory');
+}
+
+export const scenarios: Scenarios = {
+  async list(phone) {
+    await phone.signIn('tomas');
+    await openInventory(phone);
+    await phone.captureScreen('list');
+    await phone.pressControl('Room controller');
+    await phone.captureScreen('item');
+    await phone.pressControl('Edit item');
+    await phone.captureScreen('item-form');
+    await phone.pressControl('Close');
+    await phone.pressControl('Remove');
+    await phone.fillField('Quantity removed', '600');
+    await phone.pressControl('Remove stock');
+    await phone.captureScreen('movement-error');
+  },
+
+  async categories(phone) {
+    await phone.signIn('tomas');
+    await openInventory(phone);
+    await phone.pressControl('More actions');
+    await phone.pressControl('Manage categories');
+    await phone.pressControl('Fixtures');
+    await phone.captureScreen('categories');
+  },
+
+  async withoutOperationsRole(phone) {
+    await phone.signIn('noor');
+    await openInventory(phone);
+    await phone.pressControl('LED driver');
+    await phone.captureScreen('item-read-only');
+  },
+
+  async newWorkspace(phone) {
+    await phone.signUp();
+    await openInventory(phone);
+    await phone.captureScreen('empty');
+    const category = await phone.callApi<InventoryCategoryResponse>(
+      'POST',
+      '/inventory/categories',
+      { name: 'Stainless fixings for outdoor and marine installations' },
+    );
+    await phone.callApi('POST', '/inventory/items', {
+      categoryId: category.id,
+      sku: 'FIX-A4-316-M6-040-DIN933-BULK',
+      name: 'Hexagon head screw, fully threaded, A4 stainless steel',
+      quantity: 123_456_789,
+      reorderLevel: 200_000_000,
+      unit: 'cartons of twenty',
+      salePrice: '999999999999.99',
+    });
+    await phone.waitForText('Hexagon');
+    await phone.captureScreen('list-long');
+    await phone.pressControl('Hexagon');
+    await phone.captureScreen('item-long');
+  },
+
+  async loadStates(phone) {
+    await phone.signIn('tomas');
+    await phone.captureLoadStates('list', /api\/inventory/, () => openInventory(phone));
+    await phone.captureLoadStates('item', /api\/inventory\/items\//, async () => {
+      await openInventory(phone);
+      await phone.pressControl('LED driver');
+    });
+  },
+};
