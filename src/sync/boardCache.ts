@@ -51,11 +51,13 @@ export async function cacheTicket(
       ...after,
     }));
   } else {
-    queryClient.setQueryData<TicketDetails>(
-      ticketKey,
-      { ...after, attachments: [], commentCount: 0 },
-      { updatedAt: 0 },
-    );
+    queryClient.setQueryData<TicketDetails>(ticketKey, {
+      ...after,
+      attachments: [],
+      commentCount: 0,
+      sourceMessage: null,
+    });
+    void queryClient.invalidateQueries({ queryKey: ticketKey });
   }
 }
 

@@ -9,7 +9,6 @@ import { formatCycleTiming } from '../../utils/cycles';
 import AppText from '../Common/AppText';
 import Chip from '../Common/Chip';
 import ChipRow from '../Common/ChipRow';
-import Icon from '../Common/Icon';
 import SelectChip from '../Common/SelectChip';
 
 interface BoardFilterBarProps {
@@ -28,7 +27,7 @@ export default function BoardFilterBar({ projectId, filters }: BoardFilterBarPro
         title="Cycle"
         options={createCycleOptions(cycles, today, 'All cycles')}
         value={filter.cycleId}
-        leading={<Icon name="sync" size={16} color={cycle ? 'accent' : 'textSecondary'} />}
+
         isSelected={cycle !== undefined}
         onChange={filters.selectCycle}
       />

@@ -56,7 +56,7 @@ export default function ProjectBoard({ project }: ProjectBoardProps): ReactNode 
             <EmptyState
               illustration={<BoardIllustration />}
               title="Add the first ticket"
-              message="Hold a ticket to drag it from Backlog to Done."
+              message="Write down a piece of work, then hold its card to drag it across the board."
               action={{
                 label: 'New ticket',
                 icon: 'plus',

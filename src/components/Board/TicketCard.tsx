@@ -53,7 +53,7 @@ export default function TicketCard({
                 size={14}
                 color={dueDateColor}
               />
-              <AppText variant="caption" color={dueDateColor}>
+              <AppText variant="caption" color={dueDateColor} style={styles.dueDate}>
                 {dueDate === today ? 'Today' : formatShortDate(dueDate)}
               </AppText>
             </>
@@ -67,6 +67,7 @@ export default function TicketCard({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 24 },
   title: { marginVertical: 3 },
+  dueDate: { flexShrink: 0 },
   footer: { marginTop: 3 },
   points: { flexGrow: 1, flexShrink: 0 },
 });

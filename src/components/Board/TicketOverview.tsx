@@ -8,9 +8,12 @@ import { layout, spacing } from '../../config/theme';
 import { useChangeTicket } from '../../hooks/Board/useTicket';
 import type { Disclosure } from '../../hooks/Common/useDisclosure';
 import { useIsOffline } from '../../hooks/Common/useIsOffline';
+import { useOpenRecord } from '../../hooks/Common/useOpenRecord';
 import type { TicketChanges, TicketData } from '../../types/board';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
+import ListRow from '../Common/ListRow';
+import RowGroup from '../Common/RowGroup';
 
 interface TicketOverviewProps {
   ticket: TicketData;
@@ -25,6 +28,8 @@ export default function TicketOverview({
 }: TicketOverviewProps): ReactNode {
   const changeTicket = useChangeTicket();
   const isOffline = useIsOffline();
+  const openRecord = useOpenRecord();
+  const { sourceMessage } = ticket;
   const handleChange = canEdit
     ? (changes: TicketChanges) => changeTicket(ticket, changes)
     : undefined;
@@ -54,8 +59,12 @@ export default function TicketOverview({
               style={styles.textButton}
             />
           )}
-          {ticket.description === undefined && isOffline && (
-            <AppText color="textMuted">The description will load when you reconnect.</AppText>
+          {ticket.description === undefined && (
+            <AppText color="textMuted">
+              {isOffline
+                ? 'The description will load when you reconnect.'
+                : 'The description hasn’t loaded yet.'}
+            </AppText>
           )}
         </View>
       )}
@@ -64,6 +73,22 @@ export default function TicketOverview({
         properties={ticket}
         onChange={handleChange}
       />
+      {sourceMessage && (
+        <RowGroup>
+          <ListRow
+            title="View the original message"
+            icon="message-text-outline"
+            hasChevron
+            onPress={() =>
+              openRecord({
+                recordType: 'message',
+                recordId: sourceMessage.id,
+                parentId: sourceMessage.channelId,
+              })
+            }
+          />
+        </RowGroup>
+      )}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { useModules } from '../../hooks/Board/useModules';
 import { useMember } from '../../hooks/Common/useMembers';
 import { useWorkspaceToday } from '../../hooks/Common/useSession';
 import type { TicketProperties } from '../../types/board';
-import { formatDateRange } from '../../utils/dateRanges';
+import { formatCycleTiming } from '../../utils/cycles';
 import { formatIsoDate, formatWeekdayDate, parseDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { getDueDateColor } from '../../utils/tickets';
@@ -76,7 +76,7 @@ export default function TicketPropertyRows({
           leading={<Icon name="sync" size={20} />}
           {...getRowProps(
             'cycle',
-            cycle && joinDetails(cycle.name, formatDateRange(cycle.startDate, cycle.endDate)),
+            cycle && joinDetails(cycle.name, formatCycleTiming(cycle, today)),
           )}
         />
         <PropertyRow

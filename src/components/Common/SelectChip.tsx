@@ -11,14 +11,12 @@ interface SelectChipProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Replaces the selected option's icon. */
-  leading?: ReactNode;
+
   isSelected?: boolean;
 }
 
 /** A chip that shows the selected option and opens the others. */
 export default function SelectChip<Value>({
-  leading,
   isSelected,
   ...sheetProps
 }: SelectChipProps<Value>): ReactNode {
@@ -31,7 +29,7 @@ export default function SelectChip<Value>({
       <Chip
         label={label}
         accessibilityLabel={`${label}, ${title}`}
-        leading={leading ?? option?.leading}
+        leading={option?.leading}
         isSelected={isSelected}
         hasMenu
         onPress={sheet.open}

@@ -10,6 +10,8 @@ const MOVE_ACTIONS = [{ name: 'move', label: 'Move to' }];
 
 export interface KanbanCardProps<Card extends KanbanItem> extends KanbanCardOptions<Card> {
   card: Card;
+  /** Hides the card. It stays mounted, since removing the touched view can cancel the gesture. */
+  isDragged?: boolean;
   onMeasureCard: (cardId: string, height: number) => void;
   /** Offers screen readers an alternative to the drag. */
   onRequestMove?: (card: Card) => void;
@@ -17,6 +19,7 @@ export interface KanbanCardProps<Card extends KanbanItem> extends KanbanCardOpti
 
 function KanbanCard<Card extends KanbanItem>({
   card,
+  isDragged,
   renderCard,
   getCardLabel,
   onPressCard,
@@ -29,9 +32,14 @@ function KanbanCard<Card extends KanbanItem>({
       aria-label={getCardLabel(card)}
       accessibilityActions={onRequestMove && MOVE_ACTIONS}
       onAccessibilityAction={() => onRequestMove?.(card)}
-      onLayout={(event) => onMeasureCard(card.id, event.nativeEvent.layout.height)}
+      onLayout={(event) => !isDragged && onMeasureCard(card.id, event.nativeEvent.layout.height)}
       onPress={() => onPressCard(card)}
-      style={({ pressed }) => [kanbanStyles.card, styles.card, pressed && layout.pressed]}
+      style={({ pressed }) => [
+        kanbanStyles.card,
+        styles.card,
+        pressed && layout.pressed,
+        isDragged && styles.hidden,
+      ]}
     >
       {renderCard(card)}
     </Pressable>
@@ -41,4 +49,7 @@ function KanbanCard<Card extends KanbanItem>({
 // `memo` drops the type parameter.
 export default memo(KanbanCard) as typeof KanbanCard;
 
-const styles = StyleSheet.create({ card: { marginBottom: CARD_GAP } });
+const styles = StyleSheet.create({
+  card: { marginBottom: CARD_GAP },
+  hidden: { position: 'absolute', opacity: 0 },
+});

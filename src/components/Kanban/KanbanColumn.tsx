@@ -111,7 +111,7 @@ export default function KanbanColumn<Card extends KanbanItem, ColumnId extends s
           typeof item === 'string' ? (
             <CardPlaceholder kind={item} height={drag?.cardHeight ?? 0} />
           ) : (
-            <KanbanCard card={item} {...cardProps} />
+            <KanbanCard card={item} isDragged={item.id === drag?.card.id} {...cardProps} />
           )
         }
         initialNumToRender={7}
@@ -143,11 +143,18 @@ function buildRows<Card extends KanbanItem>(
   if (!drag) {
     return cards;
   }
-  if (!isTarget) {
-    return cards.map((card) => (card.id === drag.card.id ? 'source' : card));
+  const sourceIndex = cards.indexOf(drag.card);
+  const rows: Row<Card>[] = [...cards];
+  if (isTarget) {
+    const { cardIndex } = drag.target;
+    rows.splice(
+      sourceIndex !== -1 && sourceIndex < cardIndex ? cardIndex + 1 : cardIndex,
+      0,
+      'target',
+    );
+  } else if (sourceIndex !== -1) {
+    rows.splice(sourceIndex, 0, 'source');
   }
-  const rows: Row<Card>[] = cards.filter(({ id }) => id !== drag.card.id);
-  rows.splice(drag.target.cardIndex, 0, 'target');
   return rows;
 }
 

@@ -50,7 +50,7 @@ export function useNewTicketForm(
     },
     async mutationFn({ projectId: selectedProjectId, properties, ...text }) {
       const ticketId = randomUUID();
-      const draft = { ...text, ...properties };
+      const draft = { ...text, ...properties, sourceMessageId: sourceMessage?.id };
       await enqueueEntry(
         'ticket.create',
         ticketId,
