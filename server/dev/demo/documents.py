@@ -124,7 +124,7 @@ def _build_agreement() -> bytes:
 
 def _build_spreadsheet() -> bytes:
     workbook = Workbook()
-    for row in [["Month", "Amount"], ["April", 31200], ["May", 34800], ["June", 38100]]:
+    for row in [("April", 31200), ("May", 34800), ("June", 38100)]:
         workbook.worksheets[0].append(row)
     output = BytesIO()
     workbook.save(output)

@@ -1,6 +1,6 @@
 from datetime import timedelta
 from decimal import Decimal
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlmodel import select
 
@@ -71,7 +71,7 @@ async def seed_sales(company: DemoCompany) -> None:
 
 
 async def _create_factory(company: DemoCompany) -> SalesFactory:
-    customer_ids = {}
+    customer_ids: dict[str, UUID] = {}
     async with company.act_as("maya", at=get_current_time() - timedelta(days=500)) as (
         session,
         membership,

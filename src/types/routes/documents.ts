@@ -1,4 +1,6 @@
 export type DocumentRoutes = {
   Documents: { folderId?: string } | undefined;
   DocumentDetail: { documentId: string };
+  DocumentSearch: undefined;
+  Trash: undefined;
 };

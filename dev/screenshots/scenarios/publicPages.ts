@@ -1,0 +1,84 @@
+import type {
+  DealResponse,
+  DocumentPage,
+  InvoicePage,
+  InvoiceResponse,
+  QuotationResponse,
+} from '../../../src/api/generated';
+import type { Phone, Scenarios } from '../Phone';
+
+const LINES = [
+  { description: 'Arc pendant, brass', quantity: '24', unitPrice: '185', taxPct: '11' },
+  { description: 'Room controller', quantity: '6', unitPrice: '240', taxPct: '11' },
+  { description: 'On-site setup', quantity: '3', unitPrice: '100', taxPct: '11' },
+];
+
+async function openNewQuotation(phone: Phone): Promise<QuotationResponse> {
+  const deal = await phone.callApi<DealResponse>('POST', '/deals', {
+    customerName: 'Alder & Finch Hotels',
+    title: 'Lobby pendants',
+    value: '0',
+  });
+  const { id } = await phone.callApi<QuotationResponse>('POST', '/quotations', {
+    dealId: deal.id,
+    lines: LINES,
+    validUntil: `${new Date().getFullYear() + 1}-03-31`,
+  });
+  const quotation = await phone.callApi<QuotationResponse>('POST', `/quotations/${id}/send`);
+  await phone.page.goto(String(quotation.signingUrl));
+  return quotation;
+}
+
+export const scenarios: Scenarios = {
+  async signing(phone) {
+    await phone.signUp('Halden Lighting');
+    await openNewQuotation(phone);
+    await phone.fillField('Full name', 'Dana Kerr');
+    await phone.saveScreenshot('sign');
+    await phone.pressControl('Type instead');
+    await phone.saveScreenshot('sign-typed');
+    await phone.pressControl('Sign quotation');
+    await phone.waitForText('Quotation signed');
+    await phone.saveScreenshot('signed');
+  },
+
+  async closedLinks(phone) {
+    await phone.signUp('Halden Lighting');
+    await openNewQuotation(phone);
+    await phone.pressControl('Decline', 'link');
+    await phone.saveScreenshot('decline');
+    await phone.pressControl('Decline quotation');
+    await phone.saveScreenshot('declined');
+    const { id } = await openNewQuotation(phone);
+    await phone.callApi('PATCH', `/quotations/${id}`, { terms: 'Net 14' });
+    await phone.page.reload();
+    await phone.saveScreenshot('replaced');
+    await phone.page.goto(`${phone.serverUrl}/sign/0000`);
+    await phone.saveScreenshot('not-found');
+  },
+
+  async document(phone) {
+    await phone.signIn('maya');
+    const { items } = await phone.callApi<DocumentPage>('GET', '/documents?query=agreement');
+    await phone.page.goto(String(items[0]?.signingRequest?.signingUrl), {
+      waitUntil: 'networkidle',
+    });
+    await phone.saveScreenshot('sign-document');
+  },
+
+  async payment(phone) {
+    await phone.signIn('maya');
+    for (const status of ['partially_paid', 'paid']) {
+      const { items } = await phone.callApi<InvoicePage>(
+        'GET',
+        `/invoices?query=tern&status=${status}`,
+      );
+      const invoice = await phone.callApi<InvoiceResponse>(
+        'POST',
+        `/invoices/${items[0]?.id}/payment-link`,
+      );
+      await phone.page.goto(String(invoice.paymentLinkUrl));
+      await phone.saveScreenshot(status === 'paid' ? 'paid' : 'pay');
+    }
+  },
+};

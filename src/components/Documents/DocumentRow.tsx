@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import DocumentMenu from './DocumentMenu';
+import { entryRowStyles } from './styles/entryRowStyles';
+import type { DocumentResponse } from '../../api/generated';
+import { radius } from '../../config/theme';
+import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
+import { useMember } from '../../hooks/Common/useMembers';
+import { formatShortDate, getRelativeDayName } from '../../utils/dates';
+import { formatFileSize } from '../../utils/files';
+import { SIGNING_STATUS_BADGES } from '../../utils/salesLabels';
+import { getFirstName, joinDetails } from '../../utils/text';
+import FileIcon from '../Common/FileIcon';
+import ListRow from '../Common/ListRow';
+import StatusBadge from '../Common/StatusBadge';
+import Thumbnail from '../Common/Thumbnail';
+
+interface DocumentRowProps {
+  document: DocumentResponse;
+  /** Names the folder instead of the uploader, as a search result does. */
+  showsFolder?: boolean;
+}
+
+export default function DocumentRow({ document, showsFolder }: DocumentRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const uploader = useMember(document.createdBy);
+  const { file, signingRequest, createdAt } = document;
+  const badge = signingRequest && SIGNING_STATUS_BADGES[signingRequest.status];
+  const origin = showsFolder
+    ? (document.folderName ?? 'Documents')
+    : uploader && getFirstName(uploader.displayName);
+  return (
+    <View style={entryRowStyles.row}>
+      <ListRow
+        title={file.name}
+        aria-label={joinDetails(file.name, badge?.label)}
+        subtitle={joinDetails(
+          formatFileSize(file.sizeBytes),
+          origin,
+          getRelativeDayName(createdAt) ?? formatShortDate(createdAt),
+        )}
+        leading={
+          file.thumbnailUrl ? (
+            <Thumbnail file={file} style={styles.thumbnail} />
+          ) : (
+            <FileIcon fileName={file.name} />
+          )
+        }
+        trailing={
+          badge && (
+            <View>
+              <StatusBadge {...badge} />
+            </View>
+          )
+        }
+        style={entryRowStyles.content}
+        onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
+      />
+      {/* The key closes an open sheet when the list recycles this row for another file. */}
+      <DocumentMenu key={document.id} document={document} label={`Actions for ${file.name}`} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ thumbnail: { width: 40, height: 40, borderRadius: radius.lg } });

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import LineEditor from './LineEditor';
+import LiveTotals from './LiveTotals';
+import SendPrompt from './SendPrompt';
+import { layout, spacing } from '../../config/theme';
+import type { ApiForm } from '../../hooks/Common/useApiForm';
+import { useDisclosure } from '../../hooks/Common/useDisclosure';
+import type { DraftActions } from '../../hooks/Sales/useBillingForm';
+import { useNeedsBillingProfile } from '../../hooks/Sales/useBillingProfile';
+import Button from '../Common/Button';
+import type { MenuAction } from '../Common/ConfirmingMenuButton';
+import FormScreen from '../Common/FormScreen';
+
+interface BillingEditorProps<Input extends FieldValues, Output> {
+  title: string;
+  subtitle?: string;
+  form: ApiForm<Input, Output> & DraftActions;
+  submitLabel: string;
+  /** Asked before the main button's action. */
+  confirmation?: MenuAction['confirmation'];
+  /** The fields above the lines. */
+  children: ReactNode;
+}
+
+/** The form of a quotation or an invoice, with live totals. */
+export default function BillingEditor<Input extends FieldValues, Output>({
+  form,
+  confirmation,
+  children,
+  ...screenProps
+}: BillingEditorProps<Input, Output>): ReactNode {
+  const needsBillingProfile = useNeedsBillingProfile();
+  const prompt = useDisclosure();
+
+  async function handleSubmit(): Promise<void> {
+    // An invalid form is submitted at once, which shows its errors.
+    if ((needsBillingProfile || confirmation) && (await form.trigger())) {
+      prompt.open();
+    } else {
+      await form.submitForm();
+    }
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        {...screenProps}
+        form={{ ...form, submitForm: handleSubmit }}
+        isPadded={false}
+        headerActions={
+          <Button
+            label="Save"
+            accessibilityLabel="Save draft"
+            variant="text"
+            isDisabled={form.isSubmitting}
+            style={styles.saveButton}
+            onPress={form.saveDraft}
+          />
+        }
+        summary={<LiveTotals />}
+      >
+        <View style={layout.screenContent}>{children}</View>
+        <LineEditor />
+      </FormScreen>
+      <SendPrompt prompt={prompt} confirmation={confirmation} onContinue={form.submitForm} />
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({ saveButton: { paddingHorizontal: spacing.md } });

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../../config/theme';
+
+export const salesStyles = StyleSheet.create({
+  segments: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  wideField: { flex: 1.5 },
+});
