@@ -5,6 +5,7 @@ import { boardScreens } from './screens/boardScreens';
 import { chatScreens } from './screens/chatScreens';
 import { documentScreens } from './screens/documentScreens';
 import { importScreens } from './screens/importScreens';
+import { insightScreens } from './screens/insightScreens';
 import { inventoryScreens } from './screens/inventoryScreens';
 import { meetingScreens } from './screens/meetingScreens';
 import { salesScreens } from './screens/salesScreens';
@@ -24,6 +25,7 @@ const screens = {
   ...inventoryScreens,
   ...documentScreens,
   ...importScreens,
+  ...insightScreens,
 };
 
 export default function WorkspaceStack(): ReactNode {

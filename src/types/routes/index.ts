@@ -6,6 +6,7 @@ import type { BoardRoutes } from './board';
 import type { ChatRoutes } from './chat';
 import type { DocumentRoutes } from './documents';
 import type { ImportRoutes } from './imports';
+import type { InsightRoutes } from './insights';
 import type { InventoryRoutes } from './inventory';
 import type { MeetingRoutes } from './meetings';
 import type { SalesRoutes } from './sales';
@@ -28,6 +29,7 @@ export type AppRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } &
   SalesRoutes &
   InventoryRoutes &
   DocumentRoutes &
-  ImportRoutes;
+  ImportRoutes &
+  InsightRoutes;
 
 export type ScreenProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;

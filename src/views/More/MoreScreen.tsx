@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import VerifyEmailBanner from '../../components/Account/VerifyEmailBanner';
 import AppText from '../../components/Common/AppText';
 import Button from '../../components/Common/Button';
+import IconTile from '../../components/Common/IconTile';
 import ListRow from '../../components/Common/ListRow';
 import RowGroup from '../../components/Common/RowGroup';
 import Screen from '../../components/Common/Screen';
@@ -18,6 +19,8 @@ import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useCurrentUser, useWorkspace } from '../../hooks/Common/useSession';
 import { usePendingInvites } from '../../hooks/Members/useInvites';
 import { closeWorkspace } from '../../stores/sessionStore';
+import { sortDashboardRoles } from '../../utils/figures';
+import { ROLE_LABELS } from '../../utils/roles';
 
 const { appVersion, privacyUrl, supportUrl } = environment;
 
@@ -41,6 +44,17 @@ export default function MoreScreen(): ReactNode {
         <RowGroup title="Tools">
           <InventoryMenuRow />
           <DocumentsMenuRow />
+          <ListRow
+            title="Dashboard"
+            subtitle={
+              sortDashboardRoles(workspace.dashboardRoles)
+                .map((role) => ROLE_LABELS[role])
+                .join(', ') || 'Needs a role'
+            }
+            leading={<IconTile icon="chart-box-outline" fill="background" />}
+            hasChevron
+            onPress={() => navigation.navigate('Dashboard')}
+          />
         </RowGroup>
         <RowGroup title="Settings">
           <ListRow

@@ -1,0 +1,9 @@
+import type { InsightRoutes } from '../../types/routes/insights';
+import DashboardScreen from '../../views/Dashboards/DashboardScreen';
+import FigureRowsScreen from '../../views/Dashboards/FigureRowsScreen';
+import type { ScreenMap } from '../ScreenStack';
+
+export const insightScreens: ScreenMap<InsightRoutes> = {
+  Dashboard: { component: DashboardScreen },
+  FigureRows: { component: FigureRowsScreen },
+};
