@@ -1,5 +1,6 @@
 import { clearCachesExcept, getCacheScope } from './cachePersistence';
 import type { Credentials } from '../api/client';
+import { deleteDrafts } from '../services/draftStorage';
 import { showToast } from '../services/feedback';
 import type { Services } from '../services/services';
 import { useOutboxStore } from '../stores/outboxStore';
@@ -47,6 +48,7 @@ async function deleteInaccessibleData(
   }
   const workspaceIds = workspaces.map(({ id }) => id);
   await clearCachesExcept(workspaceIds.map((workspaceId) => getCacheScope(user.id, workspaceId)));
+  await deleteDrafts(user.id, workspaceIds);
   for (const entry of useOutboxStore.getState().entries) {
     if (entry.userId === user.id && !workspaceIds.includes(entry.workspaceId)) {
       await discardEntry(entry, services);

@@ -35,7 +35,7 @@ export function containsText(text: string, query: string): boolean {
   return normalizeText(text).includes(normalizeText(query.trim()));
 }
 
-function normalizeText(text: string): string {
+export function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -38,15 +38,3 @@ async def update_member(
         session, membership=membership, user_id=user_id, request=request
     )
     return service.build_member_response(member, settings=runtime.settings)
-
-
-@router.delete("/members/{user_id}", status_code=204)
-async def remove_member(
-    user_id: UUID, membership: CurrentMembership, session: WorkspaceSession
-) -> None:
-    await service.remove_member(session, membership=membership, user_id=user_id)
-
-
-@router.post("/workspace/leave", status_code=204)
-async def leave_workspace(membership: CurrentMembership, session: WorkspaceSession) -> None:
-    await service.leave_workspace(session, membership=membership)

@@ -11,7 +11,7 @@ from crewlane.members.errors import LastAdminError
 from crewlane.members.schemas import MemberPage, MemberResponse, MemberUpdate
 from crewlane.workspaces.access import ACTIVE_MEMBERSHIPS, get_active_membership
 from crewlane.workspaces.models import Membership, MembershipStatus
-from crewlane.workspaces.service import lock_admin_rights, lock_workspace, record_member_change
+from crewlane.workspaces.service import lock_admin_rights, record_member_change
 
 
 def build_member_response(member: Membership, *, settings: Settings) -> MemberResponse:
@@ -56,17 +56,6 @@ async def update_member(
     return member
 
 
-async def remove_member(session: AsyncSession, *, membership: Membership, user_id: UUID) -> None:
-    member = await get_member_for_update(session, membership=membership, user_id=user_id)
-    await _end_membership(session, member=member)
-
-
-async def leave_workspace(session: AsyncSession, *, membership: Membership) -> None:
-    await lock_workspace(session, workspace=membership.workspace)
-    await session.refresh(membership)
-    await _end_membership(session, member=membership)
-
-
 async def get_member_for_update(
     session: AsyncSession, *, membership: Membership, user_id: UUID
 ) -> Membership:
@@ -87,7 +76,7 @@ async def is_last_admin(session: AsyncSession, *, member: Membership) -> bool:
     return (await session.exec(other_admins.limit(1))).first() is None
 
 
-async def _end_membership(session: AsyncSession, *, member: Membership) -> None:
+async def end_membership(session: AsyncSession, *, member: Membership) -> None:
     await _revoke_admin_rights(session, member=member)
     member.status = MembershipStatus.REMOVED
     member.dashboard_roles = []

@@ -30,6 +30,11 @@ def render_column_type(kind: str, item: Any, _context: Any) -> str | Literal[Fal
     return False
 
 
+def is_declared_on_models(name: str | None, _kind: str, _parent_names: Any) -> bool:
+    """The search indexes belong with their views, which only migrations define."""
+    return not (name or "").startswith("ix_search_")
+
+
 def run_migrations() -> None:
     import_domain_modules("models")
     database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
@@ -39,6 +44,7 @@ def run_migrations() -> None:
             connection=connection,
             target_metadata=SQLModel.metadata,
             process_revision_directives=rewriter,
+            include_name=is_declared_on_models,
             render_item=render_column_type,
         )
         with context.begin_transaction():

@@ -4,11 +4,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from crewlane.accounts.identities import unlink_all_identities
 from crewlane.accounts.models import MailedCode, PasswordCredential, User, UserSession
 from crewlane.accounts.sessions import require_fresh_sign_in
+from crewlane.chat.offboarding import erase_messages_of_member
 from crewlane.core.clock import get_current_time
 from crewlane.invites.models import Invite
 from crewlane.mail.models import OutgoingMail
-from crewlane.members.service import is_last_admin, leave_workspace
+from crewlane.members.service import is_last_admin
 from crewlane.notifications.models import Notification, NotificationPreferences
+from crewlane.offboarding.member_removal import leave_workspace
 from crewlane.offboarding.schemas import AccountDeletion, AccountDeletionBlockers
 from crewlane.profiles.service import delete_avatar
 from crewlane.workspaces.access import ACTIVE_MEMBERSHIPS
@@ -41,6 +43,10 @@ async def delete_account(
     )
     for membership in (await session.exec(statement)).all():
         await leave_workspace(session, membership=membership)
+        if request.should_erase_messages:
+            await erase_messages_of_member(
+                session, workspace_id=membership.workspace_id, user_id=user.id
+            )
     await _erase_personal_data(session, user=user)
 
 

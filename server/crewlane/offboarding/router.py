@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from crewlane.http.dependencies import (
     CurrentMembership,
@@ -10,16 +11,41 @@ from crewlane.http.dependencies import (
     UserSessionId,
     WorkspaceSession,
 )
-from crewlane.offboarding import account_deletion, workspace_deletion
+from crewlane.offboarding import account_deletion, member_removal, workspace_deletion
 from crewlane.offboarding.schemas import (
     AccountDeletion,
     AccountDeletionBlockers,
     DeletedWorkspacePage,
+    OpenWork,
 )
 from crewlane.workspaces.schemas import WorkspaceResponse
 from crewlane.workspaces.service import build_workspace_response
 
 router = APIRouter(tags=["offboarding"])
+
+
+@router.get("/members/{user_id}/open-work")
+async def get_open_work(
+    user_id: UUID, membership: CurrentMembership, session: WorkspaceSession
+) -> OpenWork:
+    return await member_removal.get_open_work(session, membership=membership, user_id=user_id)
+
+
+@router.delete("/members/{user_id}", status_code=204)
+async def remove_member(
+    user_id: UUID,
+    membership: CurrentMembership,
+    session: WorkspaceSession,
+    successor_id: Annotated[UUID | None, Query(alias="successorId")] = None,
+) -> None:
+    await member_removal.remove_member(
+        session, membership=membership, user_id=user_id, successor_id=successor_id
+    )
+
+
+@router.post("/workspace/leave", status_code=204)
+async def leave_workspace(membership: CurrentMembership, session: WorkspaceSession) -> None:
+    await member_removal.leave_workspace(session, membership=membership)
 
 
 @router.delete("/workspace", status_code=204)

@@ -21,3 +21,10 @@ class DeletedWorkspace(ApiModel):
 
 class DeletedWorkspacePage(Page[DeletedWorkspace]):
     pass
+
+
+class OpenWork(ApiModel):
+    ticket_count: int
+    lead_count: int
+    deal_count: int
+    meeting_count: int

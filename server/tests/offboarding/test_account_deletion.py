@@ -1,12 +1,15 @@
 import asyncio
 from uuid import UUID, uuid4
 
+import pytest
 from sqlmodel import SQLModel, text
 
 from dev.app import openid_provider
 from tests.accounts.provider_support import sign_in_with_provider
 from tests.accounts.support import advance_clock, upload_avatar
+from tests.chat.support import create_channel, format_mention, send_message
 from tests.notifications.support import notify_member
+from tests.search.support import create_record_of_each_type
 from tests.support.api import read_json
 
 
@@ -42,7 +45,12 @@ async def test_notification_from_a_deleted_account_names_former_member(admin, me
 
 async def test_name_and_email_are_gone_from_every_table(api, admin):
     display_name = uuid4().hex
-    member = await api.add_member(admin, display_name=display_name)
+    member = await api.add_member(admin, display_name=display_name, is_admin=True)
+    await create_record_of_each_type(api, member, "Zephyr")
+    channel = await create_channel(admin)
+    await send_message(admin, channel, format_mention(member))
+    await send_message(member, channel, format_mention(admin))
+    await api.run_deferred_tasks()
     read_json(await member.post("/account/email/verification-codes"))
 
     read_json(await post_deletion(member))
@@ -102,3 +110,13 @@ async def test_one_of_two_admins_deleting_their_accounts_at_once_stays(api, admi
     responses = await asyncio.gather(post_deletion(admin), post_deletion(other_admin))
 
     assert sorted(response.status_code for response in responses) == [204, 409]
+
+
+@pytest.mark.parametrize("should_erase", [True, False])
+async def test_messages_are_erased_only_on_request(api, admin, member, should_erase):
+    body = uuid4().hex
+    await send_message(member, await create_channel(admin), f"{format_mention(admin)} {body}")
+
+    read_json(await post_deletion(member, shouldEraseMessages=should_erase))
+
+    assert (await list_tables_containing(api, body) == []) is should_erase

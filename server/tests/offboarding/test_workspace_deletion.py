@@ -1,5 +1,6 @@
 from crewlane.offboarding.tasks import purge_deleted_workspaces
 from tests.accounts.support import advance_clock
+from tests.search.support import create_record_of_each_type
 from tests.support.api import read_json
 from tests.support.sockets import open_socket
 
@@ -57,7 +58,7 @@ async def test_member_cannot_restore(admin, member):
 
 
 async def test_purge_removes_the_workspace_and_its_files(api, settings, admin):
-    await admin.upload_file()
+    await create_record_of_each_type(api, admin, "Zephyr")
     with advance_clock(days=-31):
         read_json(await admin.delete("/workspace"))
 

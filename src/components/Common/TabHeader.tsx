@@ -44,6 +44,7 @@ export default function TabHeader({ title, onTitlePress, children }: TabHeaderPr
         </View>
       </Pressable>
       {children}
+      <IconButton icon="magnify" label="Search" onPress={() => navigation.navigate('Search')} />
       <IconButton
         icon="bell-outline"
         label={unreadCount > 0 ? `Inbox, ${unreadCount} unread` : 'Inbox'}

@@ -1,6 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { signOut as revokeSession } from '../../api/generated';
+import { deleteDrafts } from '../../services/draftStorage';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { endSession } from '../../stores/sessionStore';
 import { discardEntry } from '../../sync/outbox/discardEntry';
@@ -18,6 +19,7 @@ export function useSignOut(): { unsentCount: number; signOut: () => void } {
     // Offline, the stored session stays until it expires, but its token is gone from the phone.
     revokeSession().catch(() => undefined);
     endSession();
+    deleteDrafts(userId).catch(services.crashReporter.reportError);
     for (const entry of unsentEntries) {
       discardEntry(entry, services).catch(services.crashReporter.reportError);
     }

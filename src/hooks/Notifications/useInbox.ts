@@ -9,6 +9,7 @@ import {
   type NotificationResponse,
 } from '../../api/generated';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
+import { useAppNavigation } from '../Common/useAppNavigation';
 import { useOpenRecord } from '../Common/useOpenRecord';
 import { type PagedQuery, usePagedQuery } from '../Common/usePagedQuery';
 
@@ -45,6 +46,7 @@ export function useMarkAllRead(): ApiMutation {
 }
 
 export function useOpenNotification(): (notification: NotificationResponse) => void {
+  const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
   // Offline, the record still opens from the cache, and the notification stays unread.
   const { mutate: markRead } = useApiMutation({
@@ -54,11 +56,15 @@ export function useOpenNotification(): (notification: NotificationResponse) => v
   });
   return useCallback(
     (notification) => {
-      openRecord(notification);
+      if (notification.kind === 'message_reported') {
+        navigation.navigate('MessageReports');
+      } else {
+        openRecord(notification);
+      }
       if (!notification.readAt) {
         markRead(notification.id);
       }
     },
-    [markRead, openRecord],
+    [markRead, navigation, openRecord],
   );
 }

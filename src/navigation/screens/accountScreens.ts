@@ -17,6 +17,7 @@ import SignUpScreen from '../../views/Auth/SignUpScreen';
 import EditMemberScreen from '../../views/Members/EditMemberScreen';
 import InviteMembersScreen from '../../views/Members/InviteMembersScreen';
 import MembersScreen from '../../views/Members/MembersScreen';
+import RemoveMemberScreen from '../../views/Members/RemoveMemberScreen';
 import InboxScreen from '../../views/Notifications/InboxScreen';
 import NotificationSettingsScreen from '../../views/Notifications/NotificationSettingsScreen';
 import CreateWorkspaceScreen from '../../views/Workspaces/CreateWorkspaceScreen';
@@ -51,6 +52,7 @@ export const settingsScreens: ScreenMap<SettingsRoutes> = {
   Members: { component: MembersScreen },
   InviteMembers: { component: InviteMembersScreen, isForm: true },
   EditMember: { component: EditMemberScreen, isForm: true },
+  RemoveMember: { component: RemoveMemberScreen },
   WorkspaceSettings: { component: WorkspaceSettingsScreen },
   EditWorkspace: { component: EditWorkspaceScreen, isForm: true },
   Inbox: { component: InboxScreen },

@@ -4,5 +4,5 @@ import type { Period, PeriodName } from '../../utils/periods';
 export type InsightRoutes = {
   Dashboard: { role?: DashboardRole; periodName?: PeriodName } | undefined;
   FigureRows: { figure: Figure; period: Period };
-  Search: undefined;
+  Search: { channelId?: string } | undefined;
 };

@@ -35,7 +35,14 @@ async def build_update_member_request(caller, foreign):
 
 
 async def build_remove_member_request(caller, foreign):
-    return caller.build_request("DELETE", f"/members/{foreign.user_id}")
+    return [
+        caller.build_request("DELETE", f"/members/{foreign.user_id}"),
+        caller.build_request("DELETE", f"/members/{caller.user_id}?successorId={foreign.user_id}"),
+    ]
+
+
+async def build_get_open_work_request(caller, foreign):
+    return caller.build_request("GET", f"/members/{foreign.user_id}/open-work")
 
 
 async def build_list_invites_request(caller, foreign):

@@ -1,0 +1,86 @@
+from uuid import UUID
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from crewlane.chat.offboarding import remove_member_from_chat
+from crewlane.core.errors import InvalidInputError
+from crewlane.core.permissions import Permission
+from crewlane.deals import handover as deals
+from crewlane.leads import handover as leads
+from crewlane.meetings import handover as meetings
+from crewlane.members.service import end_membership, get_member_for_update
+from crewlane.notifications.models import Notification
+from crewlane.notifications.service import delete_notifications
+from crewlane.offboarding.schemas import OpenWork
+from crewlane.tickets import handover as tickets
+from crewlane.workspaces.access import get_active_membership, require_permission
+from crewlane.workspaces.models import Membership
+from crewlane.workspaces.service import lock_workspace
+
+
+async def get_open_work(
+    session: AsyncSession, *, membership: Membership, user_id: UUID
+) -> OpenWork:
+    require_permission(membership, Permission.ADMINISTER_WORKSPACE)
+    member = await get_active_membership(
+        session, workspace_id=membership.workspace_id, user_id=user_id
+    )
+    owner = {"workspace_id": member.workspace_id, "user_id": member.user_id}
+    return OpenWork(
+        ticket_count=await tickets.count_open_records(session, **owner),
+        lead_count=await leads.count_open_records(session, **owner),
+        deal_count=await deals.count_open_records(session, **owner),
+        meeting_count=await meetings.count_open_records(session, **owner),
+    )
+
+
+async def remove_member(
+    session: AsyncSession, *, membership: Membership, user_id: UUID, successor_id: UUID | None
+) -> None:
+    member = await get_member_for_update(session, membership=membership, user_id=user_id)
+    if successor_id is not None:
+        await _check_successor(
+            session, membership=membership, user_id=user_id, successor_id=successor_id
+        )
+        for domain in (tickets, leads, deals, meetings):
+            await domain.transfer_open_records(
+                session, membership=membership, user_id=user_id, successor_id=successor_id
+            )
+    await _end_access(session, member=member)
+
+
+async def leave_workspace(session: AsyncSession, *, membership: Membership) -> None:
+    await lock_workspace(session, workspace=membership.workspace)
+    await session.refresh(membership)
+    await _end_access(session, member=membership)
+
+
+async def _check_successor(
+    session: AsyncSession, *, membership: Membership, user_id: UUID, successor_id: UUID
+) -> None:
+    successor = await get_active_membership(
+        session, workspace_id=membership.workspace_id, user_id=successor_id, field="successorId"
+    )
+    if successor_id == user_id:
+        raise InvalidInputError(
+            f"successor_id={successor_id} is the removed member",
+            message="Choose someone else to take over.",
+            field="successorId",
+        )
+    open_work = await get_open_work(session, membership=membership, user_id=user_id)
+    has_sales_work = open_work.lead_count + open_work.deal_count > 0
+    if has_sales_work and Permission.WRITE_SALES not in successor.permissions:
+        raise InvalidInputError(
+            f"successor_id={successor_id} lacks permission={Permission.WRITE_SALES}",
+            message="Leads and deals need someone with the Sales role.",
+            field="successorId",
+        )
+
+
+async def _end_access(session: AsyncSession, *, member: Membership) -> None:
+    await end_membership(session, member=member)
+    await remove_member_from_chat(session, workspace_id=member.workspace_id, user_id=member.user_id)
+    await delete_notifications(
+        session, col(Notification.recipient_id) == member.user_id, workspace_id=member.workspace_id
+    )
