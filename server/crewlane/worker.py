@@ -11,6 +11,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import Celery
+from celery.beat import EmbeddedService, Scheduler
 
 from crewlane.core.discovery import import_domain_modules
 from crewlane.core.settings import Settings
@@ -58,15 +59,16 @@ def create_worker(settings: Settings, services: Services) -> Celery:
 
 def run_worker(settings: Settings, services: Services) -> None:
     """Run tasks and the periodic schedule until the process is stopped."""
-    create_worker(settings, services).worker_main(
+    celery = create_worker(settings, services)
+    # A thread cannot outlive a killed worker, as the process of `--beat` would. The scheduler
+    # keeps no file, since each scan finds its due work in the database.
+    EmbeddedService(celery, thread=True, scheduler_cls=Scheduler).start()
+    celery.worker_main(
         [
             "--quiet",
             "worker",
             "--pool=threads",
             f"--concurrency={WORKER_THREAD_COUNT}",
-            "--beat",
-            # The in-memory scheduler: each scan finds its due work in the database.
-            "--scheduler=celery.beat:Scheduler",
             "--without-gossip",
             "--without-mingle",
             "--without-heartbeat",

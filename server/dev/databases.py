@@ -31,14 +31,15 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(cluster_url: str) -> Iterator[str]:
-    """Yield the address of a new, migrated database on the server of `cluster_url`."""
+def create_temporary_database(cluster_url: str, *, should_migrate: bool = True) -> Iterator[str]:
+    """Yield the address of a new database on the server of `cluster_url`."""
     database_name = f"crewlane_temporary_{uuid4().hex[:12]}"
     url = make_url(cluster_url).set(database=database_name)
     database_url = url.render_as_string(hide_password=False)
     create_database_if_missing(database_url)
     try:
-        upgrade_database(database_url)
+        if should_migrate:
+            upgrade_database(database_url)
         yield database_url
     finally:
         with connect_to_cluster(cluster_url) as connection:

@@ -7,6 +7,7 @@ import sys
 import time
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import AbstractContextManager, contextmanager
+from pathlib import Path
 
 from crewlane.core.settings import Settings
 from dev.settings import SERVER_DIRECTORY
@@ -51,11 +52,14 @@ def build_server_environment(settings: Settings, *, port: int) -> dict[str, str]
 
 @contextmanager
 def run_process(
-    command: Sequence[str], *, environment: Mapping[str, str] | None = None
+    command: Sequence[str],
+    *,
+    environment: Mapping[str, str] | None = None,
+    cwd: Path = SERVER_DIRECTORY,
 ) -> Iterator[subprocess.Popen[bytes]]:
     process = subprocess.Popen(
         command,
-        cwd=SERVER_DIRECTORY,
+        cwd=cwd,
         env={**os.environ, **(environment or {})},
         stdin=subprocess.DEVNULL,
         stdout=subprocess.DEVNULL,

@@ -1,12 +1,16 @@
 from datetime import timedelta
 from io import BytesIO
+from unittest.mock import Mock
 from urllib.parse import unquote
+from uuid import UUID
 
 import pytest
 import time_machine
 from PIL import ExifTags, Image
+from sqlmodel import select
 
 from crewlane.core.clock import get_current_time
+from crewlane.files.models import FileAsset
 from crewlane.files.service import MAX_FILE_BYTES
 from crewlane.files.tasks import delete_unreferenced_files
 
@@ -108,3 +112,13 @@ async def test_worker_deletes_only_old_unreferenced_uploads(api, admin, settings
 
     stored_paths = (settings.file_storage_directory / admin.workspace_id).iterdir()
     assert [path.name for path in stored_paths] == [recent_file["id"]]
+
+
+async def test_failing_file_store_leaves_no_record(api, admin, monkeypatch):
+    monkeypatch.setattr(api.runtime.services.file_storage, "save_file", Mock(side_effect=OSError))
+
+    with pytest.raises(OSError):
+        await admin.upload_file()
+
+    async with api.runtime.begin_workspace_transaction(UUID(admin.workspace_id)) as session:
+        assert (await session.exec(select(FileAsset))).all() == []

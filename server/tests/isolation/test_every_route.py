@@ -1,29 +1,16 @@
 """Walks every operation of the OpenAPI file. The cases are in `cases/`."""
 
-import json
 import re
 
 import pytest
 from sqlmodel import SQLModel, text
 from starlette.routing import compile_path
 
-from dev.settings import SERVER_DIRECTORY
 from tests.isolation.cases import UNSCOPED_OPERATIONS, build_requests
+from tests.isolation.operations import OPERATIONS, WORKSPACE_OPERATION_IDS
 from tests.support.api import read_json
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
-
-OPENAPI = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())
-OPERATIONS = {
-    operation["operationId"]: {**operation, "path": path, "method": method.upper()}
-    for path, operations in OPENAPI["paths"].items()
-    for method, operation in operations.items()
-}
-WORKSPACE_OPERATION_IDS = [
-    operation_id
-    for operation_id, operation in OPERATIONS.items()
-    if any(parameter["name"] == "X-Workspace-Id" for parameter in operation.get("parameters", []))
-]
 
 
 async def dump_workspace(api, workspace_id):

@@ -1,9 +1,9 @@
-from tests.support.api import generate_email, read_json
+from tests.support.api import read_json
 
 
 async def receive_invite_mail(api, admin, *, workspace_name):
     read_json(await admin.patch("/workspace", json={"name": workspace_name}))
-    invite = read_json(await admin.post("/invites", json={"email": generate_email()}))
+    invite = await admin.create_invite()
     [mail] = await api.list_mail(invite["email"])
     return mail
 

@@ -35,6 +35,9 @@ class UserClient(AsyncClient):
         body = {"name": "Ops", "currency": currency, "timeZone": time_zone}
         self.use_workspace(read_json(await self.post("/workspaces", json=body))["id"])
 
+    async def create_invite(self):
+        return read_json(await self.post("/invites", json={"email": generate_email()}))
+
     async def list_items(self, path, **params):
         """Return the items of every page of the list at `path`."""
         page = read_json(await self.get(path, params=params))

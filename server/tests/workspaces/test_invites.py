@@ -7,16 +7,12 @@ from crewlane.core.clock import get_current_time
 from tests.support.api import generate_email, read_json
 
 
-async def create_invite(admin):
-    return read_json(await admin.post("/invites", json={"email": generate_email()}))
-
-
 async def post_code(client, code):
     return await client.post("/invites/accept", json={"code": code})
 
 
 async def test_code_ignores_case_and_spaces(api, admin):
-    code = (await create_invite(admin))["code"].lower()
+    code = (await admin.create_invite())["code"].lower()
 
     response = await post_code(await api.create_user(), f" {code[:4]} {code[4:]} ")
 
@@ -24,7 +20,7 @@ async def test_code_ignores_case_and_spaces(api, admin):
 
 
 async def test_code_entered_by_two_people_at_once_admits_one(api, admin):
-    invite = await create_invite(admin)
+    invite = await admin.create_invite()
     clients = [await api.create_user(), await api.create_user()]
 
     responses = await asyncio.gather(*(post_code(client, invite["code"]) for client in clients))
@@ -34,7 +30,7 @@ async def test_code_entered_by_two_people_at_once_admits_one(api, admin):
 
 
 async def test_code_expires_after_seven_days(api, admin):
-    invite = await create_invite(admin)
+    invite = await admin.create_invite()
 
     with time_machine.travel(get_current_time() + timedelta(days=7, seconds=1)):
         response = await post_code(await api.create_user(), invite["code"])
@@ -43,7 +39,7 @@ async def test_code_expires_after_seven_days(api, admin):
 
 
 async def test_resend_renews_an_expired_invite(api, admin):
-    invite = await create_invite(admin)
+    invite = await admin.create_invite()
 
     with time_machine.travel(get_current_time() + timedelta(days=8)):
         read_json(await admin.post(f"/invites/{invite['id']}/resend"))
@@ -53,7 +49,7 @@ async def test_resend_renews_an_expired_invite(api, admin):
 
 
 async def test_revoked_code_is_refused(api, admin):
-    invite = await create_invite(admin)
+    invite = await admin.create_invite()
     read_json(await admin.delete(f"/invites/{invite['id']}"))
 
     response = await post_code(await api.create_user(), invite["code"])
@@ -62,7 +58,7 @@ async def test_revoked_code_is_refused(api, admin):
 
 
 async def test_existing_member_does_not_consume_a_code(api, admin, member):
-    invite = await create_invite(admin)
+    invite = await admin.create_invite()
 
     assert (await post_code(member, invite["code"])).json()["code"] == "already_member"
     assert (await post_code(await api.create_user(), invite["code"])).status_code == 200
@@ -77,7 +73,7 @@ async def test_code_attempts_are_rate_limited(api):
 
 
 async def test_invite_mail_contains_the_code(api, admin):
-    invite = await create_invite(admin)
+    invite = await admin.create_invite()
 
     [mail] = await api.list_mail(invite["email"])
 
@@ -109,7 +105,7 @@ async def test_member_cannot_list_invites(member):
 
 async def test_demoting_an_admin_revokes_their_invites(api, admin):
     other_admin = await api.add_member(admin, is_admin=True)
-    await create_invite(other_admin)
+    await other_admin.create_invite()
 
     read_json(await admin.patch(f"/members/{other_admin.user_id}", json={"isAdmin": False}))
 

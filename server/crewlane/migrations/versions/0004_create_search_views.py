@@ -17,6 +17,11 @@ CONTENT_EXPRESSIONS = {
     "inventory_items": "sku || ' ' || name",
     "file_assets": "name",
 }
+# A document's name is its file's, so its view reads both tables.
+DOCUMENT_TABLES = """
+    documents JOIN file_assets
+    ON file_assets.workspace_id = documents.workspace_id AND file_assets.id = file_id
+"""
 
 
 def upgrade() -> None:
@@ -55,9 +60,10 @@ def upgrade() -> None:
         """)
         # Row-level security keeps a query off a GIN index. A view reads as its owner, so it can
         # use the index, and applies the workspace condition itself.
+        name, tables = ("documents", DOCUMENT_TABLES) if table_name == "file_assets" else (table_name, table_name)
         op.execute(f"""
-            CREATE VIEW searchable_{table_name} AS
-            SELECT id, created_at, {content} AS content FROM {table_name}
-            WHERE workspace_id = get_current_workspace_id()
+            CREATE VIEW searchable_{name} AS
+            SELECT {name}.id, {name}.created_at, {content} AS content FROM {tables}
+            WHERE {name}.workspace_id = get_current_workspace_id()
         """)
-        op.execute(f"GRANT SELECT ON searchable_{table_name} TO crewlane_workspace")
+        op.execute(f"GRANT SELECT ON searchable_{name} TO crewlane_workspace")

@@ -1,5 +1,3 @@
-from tests.support.api import generate_email, read_json
-
 UNSCOPED_OPERATIONS = {
     "get_liveness": "returns no data",
     "get_readiness": "returns no data",
@@ -12,10 +10,6 @@ UNSCOPED_OPERATIONS = {
     "download_file": "the signed token names the workspace and the user",
     "download_thumbnail": "the signed token names the workspace and the user",
 }
-
-
-async def create_invite(client):
-    return read_json(await client.post("/invites", json={"email": generate_email()}))
 
 
 async def build_update_workspace_request(caller, foreign):
@@ -46,33 +40,33 @@ async def build_get_open_work_request(caller, foreign):
 
 
 async def build_list_invites_request(caller, foreign):
-    await create_invite(foreign)
+    await foreign.create_invite()
     return caller.build_request("GET", "/invites")
 
 
 async def build_create_invite_request(caller, foreign):
-    invite = await create_invite(foreign)
+    invite = await foreign.create_invite()
     return caller.build_request("POST", "/invites", json={"email": invite["email"]})
 
 
 async def build_create_invite_batch_request(caller, foreign):
-    invite = await create_invite(foreign)
+    invite = await foreign.create_invite()
     body = {"emails": [invite["email"]], "dashboardRoles": []}
     return caller.build_request("POST", "/invites/batch", json=body)
 
 
 async def build_resend_invite_request(caller, foreign):
-    invite = await create_invite(foreign)
+    invite = await foreign.create_invite()
     return caller.build_request("POST", f"/invites/{invite['id']}/resend")
 
 
 async def build_revoke_invite_request(caller, foreign):
-    invite = await create_invite(foreign)
+    invite = await foreign.create_invite()
     return caller.build_request("DELETE", f"/invites/{invite['id']}")
 
 
 async def build_list_events_request(caller, foreign):
-    await create_invite(foreign)
+    await foreign.create_invite()
     return caller.build_request("GET", "/events", params={"afterSequence": 0})
 
 
