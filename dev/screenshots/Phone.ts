@@ -4,8 +4,9 @@ import type { Page, Route } from 'playwright-core';
 
 import type { SessionResponse, WorkspacePage } from '../../src/api/generated';
 
-const DEMO_PASSWORD = 'halden-demo';
+export const DEMO_PASSWORD = 'halden-demo';
 const ANIMATION_SETTLE_MS = 500;
+const MAX_MAILBOX_ATTEMPTS = 40;
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -130,6 +131,17 @@ export class Phone {
     await this.saveScreenshot(`${name}-offline`);
     await this.page.unroute(routePattern);
     await this.setOffline(false);
+  }
+
+  /** Saves the latest mail to `recipient`, once the worker has sent one. */
+  async captureMail(name: string, recipient: string): Promise<void> {
+    for (let attempt = 0; attempt < MAX_MAILBOX_ATTEMPTS; attempt += 1) {
+      if ((await this.page.goto(`${this.serverUrl}/dev/mailbox/${recipient}.html`))?.ok()) {
+        return this.saveScreenshot(name);
+      }
+      await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+    }
+    throw new Error(`recipient=${recipient} has no mail`);
   }
 
   async saveScreenshot(name: string): Promise<void> {

@@ -47,10 +47,6 @@ export function sortDashboardRoles(roles: readonly DashboardRole[]): DashboardRo
   return (Object.keys(DASHBOARD_ICONS) as DashboardRole[]).filter((role) => roles.includes(role));
 }
 
-export function formatRate(rate: number | null): string {
-  return rate === null ? '–' : `${Math.round(rate * 100)}%`;
-}
-
 export function describeWins({
   wonCount,
   closedCount,

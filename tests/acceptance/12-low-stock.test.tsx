@@ -21,4 +21,10 @@ test('an item with quantity 5 and reorder level 5 is low stock', async () => {
 
   const row = await screen.findByRole('button', { name: /^Room controller/ });
   expect(within(row).getByText('Low stock')).toBeOnTheScreen();
+  await pressControl('Back');
+  await pressControl('Dashboard');
+  await pressControl('Management, Dashboard');
+  await pressControl('Operations', 'radio');
+  await screen.findByText('Lowest stock against reorder level');
+  expect(screen.getByRole('button', { name: 'Low-stock items: 1' })).toBeOnTheScreen();
 });

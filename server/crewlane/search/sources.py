@@ -30,7 +30,11 @@ _PROJECT_KEY = select(Project.key).where(
     Project.workspace_id == Ticket.workspace_id, Project.id == Ticket.project_id
 )
 TICKET_KEY = func.concat(_PROJECT_KEY.scalar_subquery(), "-", Ticket.number)
-DOCUMENT_NAME = select(FileAsset.name).where(FileAsset.workspace_id == Document.workspace_id, FileAsset.id == Document.file_id).scalar_subquery()
+DOCUMENT_NAME = (
+    select(FileAsset.name)
+    .where(FileAsset.workspace_id == Document.workspace_id, FileAsset.id == Document.file_id)
+    .scalar_subquery()
+)
 
 
 @dataclass(frozen=True)
@@ -109,7 +113,11 @@ def get_source(record_type: RecordType, membership: Membership) -> Source:
                 },
             )
         case RecordType.DOCUMENT:
-            return Source(Document, {"title": DOCUMENT_NAME, "user_id": Document.created_by}, (col(Document.trashed_at).is_(None),))
+            return Source(
+                Document,
+                {"title": DOCUMENT_NAME, "user_id": Document.created_by},
+                (col(Document.trashed_at).is_(None),),
+            )
 
 
 def _get_billing_source(

@@ -10,7 +10,8 @@ import SummaryCard from './SummaryCard';
 import SummaryFigure from './SummaryFigure';
 import { layout } from '../../config/theme';
 import { type DashboardProps, useFormatRoundedMoney } from '../../hooks/Dashboards/useDashboard';
-import { describeWins, formatRate, getCountChange } from '../../utils/figures';
+import { describeWins, getCountChange } from '../../utils/figures';
+import { formatWinRate } from '../../utils/salesLabels';
 import AppText from '../Common/AppText';
 
 export default function ManagementDashboard({
@@ -38,7 +39,7 @@ export default function ManagementDashboard({
             <SummaryFigure
               figure="closed_deals"
               period={period}
-              value={formatRate(winRate)}
+              value={formatWinRate(winRate)}
               caption={describeWins(dashboard)}
               align="right"
             />

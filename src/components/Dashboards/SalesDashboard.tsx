@@ -6,9 +6,9 @@ import ChartCard from './ChartCard';
 import FigureTile from './FigureTile';
 import { dashboardStyles } from './styles/dashboardStyles';
 import { type DashboardProps, useFormatRoundedMoney } from '../../hooks/Dashboards/useDashboard';
-import { describeWins, formatRate, getRateChange } from '../../utils/figures';
+import { describeWins, getRateChange } from '../../utils/figures';
 import { calculateFraction } from '../../utils/money';
-import { DEAL_STAGE_BADGES } from '../../utils/salesLabels';
+import { DEAL_STAGE_BADGES, formatWinRate } from '../../utils/salesLabels';
 import { formatCount, joinDetails } from '../../utils/text';
 
 export default function SalesDashboard({ dashboard, period }: DashboardProps<'sales'>): ReactNode {
@@ -21,7 +21,7 @@ export default function SalesDashboard({ dashboard, period }: DashboardProps<'sa
         <FigureTile
           figure="closed_deals"
           period={period}
-          value={formatRate(winRate)}
+          value={formatWinRate(winRate)}
           detail={describeWins(dashboard)}
           change={getRateChange(winRate, previousWinRate)}
         />

@@ -43,11 +43,11 @@ export default function DashboardScreen({
             {role !== 'operations' && (
               <SelectChip
                 title="Period"
-                leading={<Icon name="calendar-blank-outline" size={16} />}
                 options={PERIOD_NAMES.map((value) => ({
                   value,
                   label: getPeriod(value, today).label,
                   description: value,
+                  leading: <Icon name="calendar-blank-outline" size={16} />,
                 }))}
                 value={periodName}
                 onChange={(value) => navigation.setParams({ periodName: value })}

@@ -60,7 +60,11 @@ def upgrade() -> None:
         """)
         # Row-level security keeps a query off a GIN index. A view reads as its owner, so it can
         # use the index, and applies the workspace condition itself.
-        name, tables = ("documents", DOCUMENT_TABLES) if table_name == "file_assets" else (table_name, table_name)
+        name, tables = (
+            ("documents", DOCUMENT_TABLES)
+            if table_name == "file_assets"
+            else (table_name, table_name)
+        )
         op.execute(f"""
             CREATE VIEW searchable_{name} AS
             SELECT {name}.id, {name}.created_at, {content} AS content FROM {tables}
