@@ -9,7 +9,7 @@ export const BOARD_PADDING = 16;
 export const CARD_WIDTH = COLUMN_WIDTH - 2 * COLUMN_PADDING;
 export const CARD_GAP = 8;
 export const ESTIMATED_CARD_HEIGHT = 98;
-export const DROP_BAR_HEIGHT = 122;
+export const DROP_BAR_HEIGHT = 126;
 
 const AUTO_SCROLL_EDGE = 40;
 

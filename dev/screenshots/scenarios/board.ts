@@ -37,7 +37,7 @@ export const scenarios: Scenarios = {
     );
     await mouse.move(width / 2 + 20, top + 170);
     await phone.captureScreen('drag');
-    await mouse.move(width * 0.3, height - 70, { steps: 2 });
+    await mouse.move(width * 0.3, height - 70, { steps: 10 });
     await phone.captureScreen('drag-bar');
     await mouse.up();
   },

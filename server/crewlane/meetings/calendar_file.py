@@ -4,7 +4,7 @@ from datetime import UTC
 from typing import Literal
 from uuid import UUID
 
-from icalendar import Calendar, Event
+from icalendar import Calendar, Event, vText
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,6 +21,13 @@ PARTICIPATION_STATUSES = {
 }
 # RFC 5545 has no way to write these.
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\x7f]")
+
+
+class LiteralText(vText):
+    r"""Keeps the \N of "C:\New", which `vText` turns into a line break."""
+
+    def to_ical(self) -> bytes:
+        return rb"\\".join(vText(part).to_ical() for part in self.split("\\"))
 
 
 async def load_participants(session: AsyncSession, *, meeting: Meeting) -> dict[UUID, User]:
@@ -50,7 +57,7 @@ def build_calendar_file(
     }
     for name, value in texts.items():
         if value:
-            event.add(name, CONTROL_CHARACTERS.sub("", value))
+            event.add(name, LiteralText(CONTROL_CHARACTERS.sub("", value)))
     _add_person(event, "organizer", users[meeting.created_by])
     for invitee in invitees:
         _add_person(

@@ -14,6 +14,7 @@ MIN_SORT_KEY_GAP = 0.001
 
 _IN_COLUMN = "workspace_id = :workspace_id AND project_id = :project_id AND status = :status"
 
+_SELECT_LAST_KEY = text(f"SELECT coalesce(max(sort_key), 0) FROM tickets WHERE {_IN_COLUMN}")
 _SELECT_FIRST_KEY = text(f"SELECT min(sort_key) FROM tickets WHERE {_IN_COLUMN}")
 
 _SELECT_NEIGHBOUR_KEYS = text(f"""
@@ -42,6 +43,12 @@ async def get_top_sort_key(
         _SELECT_FIRST_KEY, _get_column_parameters(project, status)
     )
     return 0.0 if first_key is None else first_key - SORT_KEY_STEP
+
+
+async def get_last_sort_key(
+    session: AsyncSession, *, project: Project, status: TicketStatus
+) -> float:
+    return float(await session.scalar(_SELECT_LAST_KEY, _get_column_parameters(project, status)))
 
 
 async def allocate_sort_key(

@@ -102,7 +102,7 @@ async def seed_meetings(company: DemoCompany) -> None:
             membership,
         ):
             meeting = await create_meeting(session, membership=membership, request=request)
-        for login in invitees[1:]:
+        for login in invitees[:-1]:
             async with company.act_as(login) as (session, membership):
                 await set_rsvp(
                     session, membership=membership, meeting_id=meeting.id, rsvp=Rsvp.ACCEPTED

@@ -12,6 +12,7 @@ import { useBoardFilters } from '../../hooks/Board/useBoardFilters';
 import { useCycles } from '../../hooks/Board/useCycles';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useWorkspaceToday } from '../../hooks/Common/useSession';
+import { useSpreadsheetActions } from '../../hooks/Imports/useSpreadsheetActions';
 import { countDaysBetween } from '../../utils/dateRanges';
 import EmptyState from '../Common/EmptyState';
 import QueryBoundary from '../Common/QueryBoundary';
@@ -31,6 +32,7 @@ export default function ProjectBoard({ project }: ProjectBoardProps): ReactNode 
   const endedCycle = useCycles(project.id).data?.find(
     ({ endDate }) => endDate < today && countDaysBetween(endDate, today) <= CARRY_OVER_OFFER_DAYS,
   );
+  const { importAction } = useSpreadsheetActions('ticket', project.id);
   const isFiltered = Object.values(filters.filter).some(Boolean);
   const isNewProject =
     !isFiltered &&
@@ -62,6 +64,7 @@ export default function ProjectBoard({ project }: ProjectBoardProps): ReactNode 
                 icon: 'plus',
                 onPress: () => handleCreateTicket('todo'),
               }}
+              secondaryAction={importAction}
             />
           ) : (
             <TicketKanban

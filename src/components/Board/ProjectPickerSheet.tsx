@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { createProjectOption } from './ticketOptions';
-import { useProjects } from '../../hooks/Board/useProjects';
+import { useProject, useProjects } from '../../hooks/Board/useProjects';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useHasPermission } from '../../hooks/Common/useSession';
+import { useSpreadsheetActions } from '../../hooks/Imports/useSpreadsheetActions';
 import type { SheetAction } from '../Common/ActionSheet';
 import type { BottomSheetProps } from '../Common/BottomSheet';
 import Divider from '../Common/Divider';
@@ -25,12 +26,16 @@ export default function ProjectPickerSheet({
   const projects = [...(useProjects().data ?? [])].sort(
     (first, second) => Number(first.isArchived) - Number(second.isArchived),
   );
+  const isArchived = useProject(projectId)?.isArchived;
+  const { importAction, exportAction } = useSpreadsheetActions('ticket', projectId);
   const actions: (SheetAction | false)[] = [
     {
       label: 'Cycles and modules',
       icon: 'cog-outline',
       onPress: () => navigation.navigate('ProjectSettings', { projectId }),
     },
+    !isArchived && importAction,
+    exportAction,
     canCreate && {
       label: 'New project',
       icon: 'plus',

@@ -73,7 +73,6 @@ export function useCancelMeeting(meetingId: string): ApiMutation<void, MeetingRe
   return useApiMutation({
     mutationFn: () => cancelMeeting(meetingId),
     changes: ['meeting.changed'],
-    successMessage: 'Meeting cancelled',
   });
 }
 

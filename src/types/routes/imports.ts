@@ -1,3 +1,6 @@
+import type { ImportRecordType } from '../../api/generated';
+
 export type ImportRoutes = {
-  Import: { recordType: 'customer' | 'lead' | 'deal' | 'inventory_item' | 'ticket' };
+  /** `projectId` names the project that receives tickets. */
+  Import: { recordType: ImportRecordType; projectId?: string };
 };

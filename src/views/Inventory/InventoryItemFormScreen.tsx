@@ -75,14 +75,14 @@ export default function InventoryItemFormScreen({
           control={control}
           name="salePrice"
           label="Sale price"
-          detail="Optional"
+          placeholder="Optional"
           style={layout.fill}
         />
         <FormTextField
           control={control}
           name="taxPct"
           label="Tax %"
-          detail="Optional"
+          placeholder="Optional"
           keyboardType="decimal-pad"
           returnKeyType="done"
           style={layout.fill}

@@ -9,6 +9,7 @@ import Screen from '../../components/Common/Screen';
 import StackHeader from '../../components/Common/StackHeader';
 import InventoryList from '../../components/Inventory/InventoryList';
 import { useHasPermission } from '../../hooks/Common/useSession';
+import { useSpreadsheetActions } from '../../hooks/Imports/useSpreadsheetActions';
 import { useCategories } from '../../hooks/Inventory/useCategories';
 import type { ScreenProps } from '../../types/routes';
 import { sumCategoryCounts } from '../../utils/inventory';
@@ -20,6 +21,7 @@ export default function InventoryScreen({
 }: ScreenProps<'Inventory'>): ReactNode {
   const canWrite = useHasPermission('write_inventory');
   const query = useCategories();
+  const { importAction, exportAction } = useSpreadsheetActions('inventory_item');
   const itemCount = sumCategoryCounts(query.data ?? [], 'itemCount');
   const hasItems = itemCount + sumCategoryCounts(query.data ?? [], 'archivedCount') > 0;
   const addAction = {
@@ -46,6 +48,8 @@ export default function InventoryScreen({
                 icon: 'shape-outline',
                 onPress: () => navigation.navigate('InventoryCategories'),
               },
+              importAction,
+              hasItems && exportAction,
             ]}
           />
         </StackHeader>
@@ -68,6 +72,7 @@ export default function InventoryScreen({
                   : 'An admin or someone with the Operations role can add them.'
               }
               action={canWrite && addAction}
+              secondaryAction={importAction}
             />
           )
         }

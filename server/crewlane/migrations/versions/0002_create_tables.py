@@ -833,6 +833,76 @@ def upgrade() -> None:
     )
     op.execute("CALL isolate_workspace_table('cycle_snapshots')")
     op.create_table(
+        "import_jobs",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "customer",
+                "lead",
+                "deal",
+                "inventory_item",
+                "ticket",
+                name="import_record_type",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "running",
+                "completed",
+                "failed",
+                name="import_status",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("settings", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("preview", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("imported_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("failure_message", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "created_by"],
+            ["memberships.workspace_id", "memberships.user_id"],
+            name=op.f("fk_import_jobs_workspace_id_created_by"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "file_id"],
+            ["file_assets.workspace_id", "file_assets.id"],
+            name=op.f("fk_import_jobs_workspace_id_file_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "project_id"],
+            ["projects.workspace_id", "projects.id"],
+            name=op.f("fk_import_jobs_workspace_id_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_import_jobs_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "id", name=op.f("pk_import_jobs")),
+    )
+    op.execute("CALL isolate_workspace_table('import_jobs')")
+    op.create_index("ix_import_jobs_file", "import_jobs", ["workspace_id", "file_id"], unique=False)
+    op.create_table(
         "meetings",
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
