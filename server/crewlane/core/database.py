@@ -29,13 +29,14 @@ def set_workspace_scope(session: Session, _transaction: Any, connection: Connect
     connection.execute(SET_WORKSPACE_SCOPE, {"workspace_id": str(session.info["workspace_id"])})
 
 
-def _create_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
+def _create_engine(database_url: str, *, pool_size: int, should_ping: bool = False) -> AsyncEngine:
     return create_async_engine(
         get_driver_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_use_lifo=True,
+        pool_pre_ping=should_ping,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         hide_parameters=True,
     )
@@ -46,7 +47,10 @@ class Database:
         # Private because a bare connection skips `set_workspace_scope`.
         self._engine = _create_engine(database_url, pool_size=pool_size)
         # Requests that hold one connection and wait for a second would deadlock on one pool.
-        self._autonomous_engine = _create_engine(database_url, pool_size=AUTONOMOUS_POOL_SIZE)
+        # This pool is rarely used, so no readiness check notices when its connections have died.
+        self._autonomous_engine = _create_engine(
+            database_url, pool_size=AUTONOMOUS_POOL_SIZE, should_ping=True
+        )
 
     def create_workspace_session(self, workspace_id: UUID) -> AsyncSession:
         return AsyncSession(

@@ -158,4 +158,4 @@ async def _send_invite(
 
 
 def _build_invite_response(invite: Invite, *, settings: Settings) -> InviteResponse:
-    return InviteResponse(**invite.model_dump(), url=f"{settings.public_url}/invite/{invite.code}")
+    return InviteResponse(**dict(invite), url=f"{settings.public_url}/invite/{invite.code}")

@@ -6,7 +6,7 @@ from contextlib import ExitStack
 
 import pytest
 
-from tests.chat.support import create_channel, send_file
+from tests.chat.support import create_channel, send_message
 from tests.operations.services import PostgresServer
 from tests.search.support import list_types
 from tests.support.api import read_json
@@ -39,7 +39,10 @@ async def test_restored_server_has_the_sessions_messages_and_files(tmp_path):
         original = exit_stack.enter_context(create_deployment())
         original.start_api()
         admin = await original.create_admin()
-        message = await send_file(admin, await create_channel(admin), body="Zephyr")
+        file = await admin.upload_file()
+        message = await send_message(
+            admin, await create_channel(admin), "Zephyr", attachmentIds=[file["id"]]
+        )
         new_server = PostgresServer(exit_stack)
         new_server.execute_as_superuser("CREATE ROLE crewlane_workspace NOLOGIN ROLE crewlane")
         restored = exit_stack.enter_context(

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     gap: spacing.xs,
-    minWidth: '45%',
+    minWidth: '48%',
     padding: spacing.lg,
     paddingRight: spacing.md,
     borderRadius: radius.xl,

@@ -40,4 +40,4 @@ export default function SummaryCard({ role, children }: SummaryCardProps): React
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, minWidth: '48%' } });
