@@ -82,7 +82,7 @@ export const scenarios: Scenarios = {
       (route) => route.request().method() === 'POST' || route.continue(),
     );
     await pickFiles(phone, { 'Spring catalogue.pdf': 2 * MEGABYTE, 'Price list.xlsx': MEGABYTE });
-    await phone.captureScreen('uploading');
+    await phone.saveScreenshot('uploading');
   },
 
   async loadStates(phone) {

@@ -68,6 +68,7 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Edit');
     await pressAndCapture(phone, 'On-site setup', 'quotation-editor');
     await pressAndCapture(phone, 'Room controller', 'quotation-editor-stock');
+    await pressAndCapture(phone, 'From inventory', 'item-picker');
   },
 
   async signature(phone) {
@@ -94,6 +95,34 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Discard');
     await pressAndCapture(phone, 'Bank transfer', 'payment');
     await pressAndCapture(phone, 'Reverse payment', 'payment-reversal');
+  },
+
+  async delivery(phone) {
+    await phone.signUp();
+    const category = await phone.callApi<{ id: string }>('POST', '/inventory/categories', {
+      name: 'Electronics',
+    });
+    const item = await phone.callApi<{ id: string }>('POST', '/inventory/items', {
+      categoryId: category.id,
+      sku: 'EL-0310',
+      name: 'Room controller',
+      quantity: 5,
+      reorderLevel: 5,
+      unit: 'pcs',
+    });
+    const lines = [
+      { itemId: item.id, description: 'Room controller', quantity: '6', unitPrice: '240' },
+    ];
+    const { id } = await phone.callApi<InvoiceResponse>('POST', '/invoices', {
+      customerName: 'Penny Books',
+      lines,
+      issueDate: '2020-11-28',
+      dueDate: '2020-12-28',
+    });
+    await phone.callApi('POST', `/invoices/${id}/issue`);
+    await openSegment(phone, 'Invoices', 'Penny Books', 'Mark as delivered');
+    await pressAndCapture(phone, 'Deduct stock', 'delivery-short');
+    await pressAndCapture(phone, 'More actions', 'invoice-menu');
   },
 
   async firstInvoice(phone) {

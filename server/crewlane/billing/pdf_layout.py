@@ -27,7 +27,9 @@ LOGO_WIDTH, LOGO_HEIGHT = 50, 18
 PARTY_COLUMN_WIDTH = 64
 SECTION_GAP = 8
 CELL_PADDING = 2.5
-TOTALS_WIDTH = 80
+NUMBER_COLUMN_GAP = 3 * CELL_PADDING
+MIN_DESCRIPTION_WIDTH = 60
+TOTALS_WIDTH = 84
 DEADLINE_LABELS = {BillingDocumentKind.QUOTATION: "Valid until", BillingDocumentKind.INVOICE: "Due"}
 
 
@@ -95,14 +97,8 @@ def _write_lines(pdf: PdfDocument, document: BillingDocument) -> None:
         ]
         for line in document.lines
     ]
-    pdf.apply_style(BODY)
-    # Numbers never wrap, and the description takes the remaining width.
-    _descriptions, *number_columns = zip(*rows, strict=True)
-    widths = [
-        max(map(pdf.get_string_width, column)) + 3 * CELL_PADDING for column in number_columns
-    ]
     with pdf.table(
-        col_widths=(pdf.epw - sum(widths), *widths),
+        col_widths=_fit_columns(pdf, rows),
         text_align=("LEFT", "RIGHT", "RIGHT", "RIGHT", "RIGHT"),
         v_align="TOP",
         borders_layout="HORIZONTAL_LINES",
@@ -113,6 +109,21 @@ def _write_lines(pdf: PdfDocument, document: BillingDocument) -> None:
         for row in rows:
             table.row(row)
     pdf.draw_rule()
+
+
+def _fit_columns(pdf: PdfDocument, rows: list[list[str]]) -> list[float]:
+    """Set the table's font size, and return its column widths.
+
+    Numbers never wrap. If they leave too little for the description, the font shrinks.
+    """
+    pdf.apply_style(BODY)
+    _descriptions, *number_columns = zip(*rows, strict=True)
+    text_widths = [max(map(pdf.get_string_width, column)) for column in number_columns]
+    available_width = pdf.epw - MIN_DESCRIPTION_WIDTH - len(text_widths) * NUMBER_COLUMN_GAP
+    scale = min(1, available_width / sum(text_widths))
+    pdf.set_font_size(BODY.size_pt * scale)
+    number_widths = [width * scale + NUMBER_COLUMN_GAP for width in text_widths]
+    return [pdf.epw - sum(number_widths), *number_widths]
 
 
 def _write_totals(pdf: PdfDocument, document: BillingDocument, *, paid_amount: Decimal) -> None:

@@ -3,6 +3,7 @@
 This imports fpdf2, so modules that build on it are imported when a PDF is first needed.
 """
 
+import unicodedata
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
@@ -56,8 +57,7 @@ class PdfDocument(FPDF):
         for family in fallback_families:
             self.add_font(family, "", FONT_DIRECTORY / FALLBACK_FONT_FILES[family])
         self.set_fallback_fonts(fallback_families, exact_match=False)
-        # Shaping joins Arabic letters and places combining marks. ASCII is much faster without it.
-        self.set_text_shaping(not text.isascii())
+        self.set_text_shaping(any(map(_needs_shaping, text)))
         # Otherwise fpdf2 replaces "{nb}" in users' text with the page count.
         self.alias_nb_pages("")
         self.set_title(title)
@@ -100,6 +100,13 @@ class PdfDocument(FPDF):
     def reserve_height(self, height_mm: float) -> None:
         if self.will_page_break(height_mm):
             self.add_page()
+
+
+def _needs_shaping(character: str) -> bool:
+    """Shaping joins right-to-left letters and places marks. Other text is far faster without."""
+    return unicodedata.bidirectional(character) in ("R", "AL") or unicodedata.category(
+        character
+    ).startswith("M")
 
 
 def _select_fallback_families(text: str) -> list[str]:

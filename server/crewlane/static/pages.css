@@ -361,3 +361,8 @@ textarea {
 .signature-field .error {
   margin-top: 6px;
 }
+
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -1px;
+}

@@ -48,7 +48,7 @@ BILLING_PROFILE = BillingProfileUpdate(
     checkout_url="https://pay.halden.example",
     logo_file_id=None,
 )
-LAST_NUMBERS = {BillingDocumentKind.QUOTATION: 36, BillingDocumentKind.INVOICE: 101}
+LAST_NUMBERS = {BillingDocumentKind.QUOTATION: 36, BillingDocumentKind.INVOICE: 102}
 DAYS_UNTIL_PAYMENT = 22
 PARTLY_PAID_SALE_DAYS_AGO = 16
 

@@ -146,6 +146,20 @@ async def test_long_invoice_repeats_its_table_header_on_each_page(admin):
     assert ["Unit price" in text for text in page_texts] == [True, True, True]
 
 
+async def test_longest_description_fits_beside_the_widest_numbers(admin):
+    lines = [
+        build_line(
+            description="試" * 500, quantity="99999999.99", unitPrice="0.01", taxPct="99.975"
+        ),
+        build_line(quantity="1", unitPrice="888888888888.88"),
+    ]
+    invoice = await create_invoice(admin, lines=lines)
+
+    page_texts = read_page_texts(await admin.get(f"/invoices/{invoice['id']}/pdf"))
+
+    assert "".join(page_texts).count("試") == 500
+
+
 async def test_markup_in_a_line_is_printed_as_text(admin):
     description = "**bold** <b>tag</b> {nb} (a\\b)"
     invoice = await create_invoice(admin, lines=[build_line(description=description)])

@@ -103,7 +103,7 @@ export default function DocumentOverview({ document }: DocumentOverviewProps): R
 }
 
 const styles = StyleSheet.create({
-  preview: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.xl },
+  preview: { width: '100%', height: 'auto', aspectRatio: 4 / 3, borderRadius: radius.xl },
   card: { gap: spacing.md },
   heading: { flexDirection: 'row', gap: spacing.md },
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import DocumentMenu from './DocumentMenu';
 import { entryRowStyles } from './styles/entryRowStyles';
 import type { DocumentResponse } from '../../api/generated';
-import { radius } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useMember } from '../../hooks/Common/useMembers';
 import { formatShortDate, getRelativeDayName } from '../../utils/dates';
@@ -40,13 +39,7 @@ export default function DocumentRow({ document, showsFolder }: DocumentRowProps)
           origin,
           getRelativeDayName(createdAt) ?? formatShortDate(createdAt),
         )}
-        leading={
-          file.thumbnailUrl ? (
-            <Thumbnail file={file} style={styles.thumbnail} />
-          ) : (
-            <FileIcon fileName={file.name} />
-          )
-        }
+        leading={file.thumbnailUrl ? <Thumbnail file={file} /> : <FileIcon fileName={file.name} />}
         trailing={
           badge && (
             <View>
@@ -62,5 +55,3 @@ export default function DocumentRow({ document, showsFolder }: DocumentRowProps)
     </View>
   );
 }
-
-const styles = StyleSheet.create({ thumbnail: { width: 40, height: 40, borderRadius: radius.lg } });

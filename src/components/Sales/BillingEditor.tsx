@@ -13,12 +13,14 @@ import { useNeedsBillingProfile } from '../../hooks/Sales/useBillingProfile';
 import Button from '../Common/Button';
 import type { MenuAction } from '../Common/ConfirmingMenuButton';
 import FormScreen from '../Common/FormScreen';
+import StatusBadge, { type StatusBadgeProps } from '../Common/StatusBadge';
 
 interface BillingEditorProps<Input extends FieldValues, Output> {
   title: string;
   subtitle?: string;
   form: ApiForm<Input, Output> & DraftActions;
   submitLabel: string;
+  badge?: StatusBadgeProps;
   /** Asked before the main button's action. */
   confirmation?: MenuAction['confirmation'];
   /** The fields above the lines. */
@@ -28,6 +30,7 @@ interface BillingEditorProps<Input extends FieldValues, Output> {
 /** The form of a quotation or an invoice, with live totals. */
 export default function BillingEditor<Input extends FieldValues, Output>({
   form,
+  badge,
   confirmation,
   children,
   ...screenProps
@@ -51,14 +54,21 @@ export default function BillingEditor<Input extends FieldValues, Output>({
         form={{ ...form, submitForm: handleSubmit }}
         isPadded={false}
         headerActions={
-          <Button
-            label="Save"
-            accessibilityLabel="Save draft"
-            variant="text"
-            isDisabled={form.isSubmitting}
-            style={styles.saveButton}
-            onPress={form.saveDraft}
-          />
+          <>
+            {badge && (
+              <View>
+                <StatusBadge {...badge} />
+              </View>
+            )}
+            <Button
+              label="Save"
+              accessibilityLabel="Save draft"
+              variant="text"
+              isDisabled={form.isSubmitting}
+              style={styles.saveButton}
+              onPress={form.saveDraft}
+            />
+          </>
         }
         summary={<LiveTotals />}
       >

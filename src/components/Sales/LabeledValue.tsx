@@ -26,7 +26,11 @@ export default function LabeledValue({
       role={onPress && 'button'}
       aria-label={`${label}: ${value}`}
       hitSlop={spacing.sm}
-      style={({ pressed }) => [styles.fact, pressed && onPress && layout.pressed]}
+      style={({ pressed }) => [
+        styles.fact,
+        align && styles.rightAligned,
+        pressed && onPress && layout.pressed,
+      ]}
       onPress={onPress}
     >
       <AppText variant="caption" color="textMuted" align={align}>
@@ -45,4 +49,7 @@ export default function LabeledValue({
   );
 }
 
-const styles = StyleSheet.create({ fact: { flexShrink: 1, gap: spacing.xxs } });
+const styles = StyleSheet.create({
+  fact: { flexShrink: 1, gap: spacing.xxs },
+  rightAligned: { marginLeft: 'auto' },
+});

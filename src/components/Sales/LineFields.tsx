@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import StockAvailability from './StockAvailability';
 import TotalRow from './TotalRow';
 import { getNextFieldProps } from '../../config/inputs';
 import { colors, layout, spacing } from '../../config/theme';
@@ -90,6 +91,7 @@ export default function LineFields({
           message={errors?.[name] && `${NUMBER_LABELS[name]}: ${errors[name].message}`}
         />
       ))}
+      {itemId && <StockAvailability itemId={itemId} quantityText={line?.quantity ?? ''} />}
       <TotalRow label="Line total" amount={calculateInputTotals([line]).total} emphasis="medium" />
     </View>
   );

@@ -55,7 +55,7 @@ export function useInvoice(invoiceId: string): UseQueryResult<InvoiceResponse> {
   return useQuery({
     queryKey: ['invoice', invoiceId],
     queryFn: ({ signal }) => getInvoice(invoiceId, { signal }),
-    meta: { refreshOn: ['invoice.changed'], recordId: invoiceId },
+    meta: { refreshOn: ['invoice.changed', 'customer.changed'], recordId: invoiceId },
   });
 }
 

@@ -38,7 +38,7 @@ export function useQuotation(quotationId: string): UseQueryResult<QuotationRespo
   return useQuery({
     queryKey: ['quotation', quotationId],
     queryFn: ({ signal }) => getQuotation(quotationId, { signal }),
-    meta: { refreshOn: ['quotation.changed'], recordId: quotationId },
+    meta: { refreshOn: ['quotation.changed', 'customer.changed'], recordId: quotationId },
   });
 }
 

@@ -9,6 +9,7 @@ import CustomerField from '../../components/Sales/CustomerField';
 import { layout } from '../../config/theme';
 import { useQuotationForm } from '../../hooks/Sales/useQuotations';
 import type { ScreenProps } from '../../types/routes';
+import { QUOTATION_STATUS_BADGES } from '../../utils/salesLabels';
 
 export default function QuotationFormScreen({ route }: ScreenProps<'QuotationForm'>): ReactNode {
   const { quotationId, source } = route.params;
@@ -17,6 +18,7 @@ export default function QuotationFormScreen({ route }: ScreenProps<'QuotationFor
     <BillingEditor
       title={quotationId ? `Quotation ${source.number}` : 'New quotation'}
       subtitle={source.dealTitle}
+      badge={quotationId && source.status ? QUOTATION_STATUS_BADGES[source.status] : undefined}
       form={form}
       submitLabel="Send for signature"
     >

@@ -37,7 +37,7 @@ async def build_update_folder_request(caller, foreign):
     return build_update_requests(
         caller,
         "/folders",
-        own_record=await create_folder(caller),
+        own_record=await create_folder(caller, "Finance"),
         foreign_record=folder,
         foreign_fields=[{"parentId": folder["id"]}],
     )
