@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import MoreStack from './MoreStack';
 import TabBar from './TabBar';
 import {
   useNotificationToasts,
@@ -10,7 +11,6 @@ import type { TabRoutes } from '../types/routes';
 import BoardScreen from '../views/Board/BoardScreen';
 import ChannelListScreen from '../views/Chat/ChannelListScreen';
 import MeetingListScreen from '../views/Meetings/MeetingListScreen';
-import MoreScreen from '../views/More/MoreScreen';
 import SalesScreen from '../views/Sales/SalesScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -24,7 +24,7 @@ export default function TabNavigator(): ReactNode {
       <Tab.Screen name="Board" component={BoardScreen} />
       <Tab.Screen name="Meetings" component={MeetingListScreen} />
       <Tab.Screen name="Sales" component={SalesScreen} />
-      <Tab.Screen name="More" component={MoreScreen} />
+      <Tab.Screen name="More" component={MoreStack} />
     </Tab.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 """A figure is defined once, as a select of `FigureRow` columns, and then summed or listed."""
 
+from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import Numeric, ScalarSelect, SQLColumnExpression, func, literal
@@ -7,14 +8,19 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from crewlane.core.record_types import RecordType
+from crewlane.dashboards.scope import Scope
 
 RowSelect = Select[*tuple[Any, ...]]
 
 
+def select_values(**columns: SQLColumnExpression[Any]) -> RowSelect:
+    return RowSelect(*(column.label(name) for name, column in columns.items()))
+
+
 def select_rows(record_type: RecordType, **columns: SQLColumnExpression[Any]) -> RowSelect:
     """`record_id`, which the row opens, defaults to its `id`."""
-    all_columns = {"record_type": literal(record_type.value), "record_id": columns["id"], **columns}
-    return Select(*(column.label(name) for name, column in all_columns.items()))
+    columns.setdefault("record_id", columns["id"])
+    return select_values(record_type=literal(record_type.value), **columns)
 
 
 def select_count(rows: RowSelect) -> ScalarSelect[Any]:
@@ -26,7 +32,5 @@ def select_total(rows: RowSelect) -> ScalarSelect[Any]:
     return RowSelect(func.round(total, 2, type_=Numeric)).scalar_subquery()
 
 
-async def fetch_values(session: AsyncSession, **values: ScalarSelect[Any]) -> dict[str, Any]:
-    """Calculate several figures in one statement."""
-    statement = RowSelect(*(value.label(name) for name, value in values.items()))
-    return dict(zip(values, (await session.exec(statement)).one(), strict=True))
+async def fetch_rows(session: AsyncSession, statement: RowSelect, *, scope: Scope) -> Sequence[Any]:
+    return (await (await session.connection()).execute(statement, scope.parameters)).all()

@@ -12,7 +12,7 @@ from starlette.exceptions import HTTPException
 
 from crewlane.core.errors import ApplicationError, InvalidInputError, ProtocolError
 from crewlane.core.schemas import ErrorResponse
-from crewlane.http.validation_messages import get_validation_message
+from crewlane.core.validation_messages import get_validation_message
 
 logger = structlog.get_logger()
 

@@ -7,7 +7,7 @@ from fastapi import Depends, Request
 from pydantic import BaseModel, ValidationError
 
 from crewlane.core.errors import ApplicationError
-from crewlane.http.validation_messages import get_validation_message
+from crewlane.core.validation_messages import get_validation_message
 
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
 

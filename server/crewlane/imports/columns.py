@@ -9,7 +9,7 @@ from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
 
-from crewlane.http.validation_messages import get_validation_message
+from crewlane.core.validation_messages import get_validation_message
 from crewlane.imports.cells import DATE_PARSERS, Cell, normalize_label
 from crewlane.imports.definitions import REQUIRED, Choice, ImportField, list_spellings
 from crewlane.imports.schemas import (

@@ -15,12 +15,12 @@ class SearchResult(ApiModel):
     created_at: datetime
     title: str
     excerpt: str = Field(description="The searched text around the query's first word.")
-    detail: str = ""
-    status: str | None = None
-    amount: Decimal | None = None
-    user_id: UUID | None = None
-    channel_id: UUID | None = None
-    starts_at: datetime | None = None
+    detail: str | None
+    status: str | None
+    amount: Decimal | None
+    user_id: UUID | None
+    channel_id: UUID | None
+    starts_at: datetime | None
 
 
 class SearchPage(Page[SearchResult]):

@@ -28,11 +28,14 @@ export default function SectionHeader({
       >
         {title}
       </AppText>
-      <AppText variant="label" color="textMuted">
+      <AppText variant="label" color="textMuted" style={styles.detail}>
         {detail}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: 32, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  header: { minHeight: 32, paddingHorizontal: spacing.lg },
+  detail: { flexShrink: 0 },
+});

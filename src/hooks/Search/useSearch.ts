@@ -81,7 +81,7 @@ export function useResultText(result: SearchResult): { title: string; subtitle: 
     case 'invoice':
       return { title, subtitle: joinDetails(detail || 'Invoice', amount && formatMoney(amount)) };
     case 'inventory_item':
-      return { title, subtitle: detail };
+      return { title, subtitle: joinDetails(detail) };
     case 'document':
       return { title, subtitle: joinDetails(memberName, formatTimestamp(createdAt)) };
   }

@@ -19,7 +19,10 @@ export type TabRoutes = {
   More: undefined;
 };
 
-export type AppRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &
+export type AppRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  MoreMenu: undefined;
+} & AuthRoutes &
   PickerRoutes &
   AccountRoutes &
   SettingsRoutes &

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import ScreenStack from './ScreenStack';
+import DashboardScreen from '../views/Dashboards/DashboardScreen';
+import InventoryScreen from '../views/Inventory/InventoryScreen';
+import MoreScreen from '../views/More/MoreScreen';
+
+const screens = {
+  MoreMenu: { component: MoreScreen },
+  Inventory: { component: InventoryScreen },
+  Dashboard: { component: DashboardScreen },
+};
+
+/** The tools that keep the tab bar. */
+export default function MoreStack(): ReactNode {
+  return <ScreenStack screens={screens} />;
+}
