@@ -1,5 +1,7 @@
 """The production entry point: real adapters, and no default secret."""
 
+import gc
+
 from fastapi import FastAPI
 from pydantic import ValidationError
 
@@ -64,4 +66,7 @@ def create_services(settings: Settings) -> Services:
 def create_production_app() -> FastAPI:
     settings = load_settings()
     configure_logging(settings.log_level)
-    return create_app(settings, create_services(settings))
+    app = create_app(settings, create_services(settings))
+    # Otherwise each full garbage collection walks every route and model, and stalls a request.
+    gc.freeze()
+    return app

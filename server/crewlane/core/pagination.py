@@ -7,14 +7,15 @@ from functools import cache
 from types import GenericAlias
 from typing import Any, Generic, TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import TypeAdapter, field_validator
 from pydantic_core import to_json
-from sqlalchemy import SQLColumnExpression, TypeDecorator, literal, tuple_
+from sqlalchemy import Row, SQLColumnExpression, TypeDecorator, literal, tuple_
 from sqlalchemy.types import TypeEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select, SelectOfScalar
 
 from crewlane.core.errors import ProtocolError
+from crewlane.core.rows import convert_rows_to_dicts
 from crewlane.core.schemas import ApiModel
 
 DEFAULT_PAGE_SIZE = 50
@@ -28,6 +29,11 @@ class Page(ApiModel, Generic[ItemT]):
 
     items: list[ItemT]
     next_cursor: str | None
+
+    @field_validator("items", mode="before")
+    @classmethod
+    def convert_rows(cls, items: Sequence[Any]) -> Sequence[Any]:
+        return convert_rows_to_dicts(items) if items and isinstance(items[0], Row) else items
 
 
 @dataclass(frozen=True)
