@@ -114,7 +114,11 @@ async def list_channels(
     session: AsyncSession, *, membership: Membership, page: PageRequest
 ) -> ChannelPage:
     rows: RowPage[Any] = await fetch_page(
-        session, _select_channels(membership), page=page, order_by=[col(Channel.id)]
+        session,
+        _READABLE_CHANNELS,
+        parameters=_build_parameters(membership),
+        page=page,
+        order_by=[col(Channel.id)],
     )
     return ChannelPage(
         items=[_build_channel_response(row) for row in rows.items], next_cursor=rows.next_cursor
@@ -124,18 +128,22 @@ async def list_channels(
 async def get_channel_response(
     session: AsyncSession, *, membership: Membership, channel_id: UUID
 ) -> ChannelResponse:
-    row = (await session.exec(_select_channels(membership).where(Channel.id == channel_id))).first()
+    row = (
+        await session.exec(
+            _READABLE_CHANNELS.where(Channel.id == channel_id), params=_build_parameters(membership)
+        )
+    ).first()
     if row is None:
         raise NotFoundError(f"channel_id={channel_id} is not readable by the caller")
     return _build_channel_response(row)
 
 
-def _select_channels(membership: Membership) -> Select[*tuple[Any, ...]]:
-    return _READABLE_CHANNELS.params(
-        workspace_id=membership.workspace_id,
-        reader_id=membership.user_id,
-        joined_at=membership.joined_at,
-    )
+def _build_parameters(membership: Membership) -> dict[str, object]:
+    return {
+        "workspace_id": membership.workspace_id,
+        "reader_id": membership.user_id,
+        "joined_at": membership.joined_at,
+    }
 
 
 def _build_channel_response(row: Any) -> ChannelResponse:

@@ -5,7 +5,6 @@ from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -22,6 +21,7 @@ from crewlane.chat.models import Channel, ChannelMember
 from crewlane.chat.notifications import withdraw_notifications_of_non_members
 from crewlane.chat.schemas import ChannelCreate, ChannelUpdate
 from crewlane.core.clock import get_current_time
+from crewlane.core.constraints import flush_or_raise
 from crewlane.core.errors import InvalidInputError
 from crewlane.core.permissions import Permission
 from crewlane.workspaces.access import (
@@ -192,12 +192,8 @@ async def _get_private_channel_for_update(
 
 
 async def _save_channel(session: AsyncSession, *, channel: Channel) -> None:
-    name = channel.name
     session.add(channel)
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        raise ChannelNameTakenError(f"name={name!r} is in use") from error
+    await flush_or_raise(session, ChannelNameTakenError(f"name={channel.name!r} is in use"))
 
 
 async def _set_up_new_channel(

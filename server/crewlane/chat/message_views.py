@@ -13,6 +13,7 @@ from sqlmodel.sql.expression import Select
 
 from crewlane.chat.models import Message, MessageAttachment, Reaction
 from crewlane.chat.schemas import MessageResponse
+from crewlane.core.columns import get_response_columns
 from crewlane.core.settings import Settings
 from crewlane.files.links import build_file_response
 from crewlane.files.models import FileAsset
@@ -30,11 +31,7 @@ _REACTIONS = (
 )
 
 MESSAGE_ROWS: Select[*tuple[Any, ...]] = Select(
-    *(
-        getattr(Message, name)
-        for name in MessageResponse.model_fields
-        if name in Message.model_fields
-    ),
+    *get_response_columns(Message, MessageResponse),
     col(Message.attachment_count),
     func.array(_REACTIONS).label("reactions"),
 )

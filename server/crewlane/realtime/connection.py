@@ -1,11 +1,15 @@
 """The life cycle of one WebSocket. The protocol is in docs/realtime-and-offline.md."""
 
 import asyncio
+from collections import deque
 from contextlib import suppress
+from time import monotonic
 from typing import NoReturn
 
+import structlog
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy.exc import SQLAlchemyError
 
 from crewlane.accounts.sessions import decode_session_token
 from crewlane.core.errors import AuthenticationError
@@ -21,6 +25,11 @@ from crewlane.workspaces.errors import WorkspaceNotFoundError
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_TIMEOUT_SECONDS = 5
 CLIENT_FRAME_ADAPTER: TypeAdapter[ClientFrame] = TypeAdapter(ClientFrame)
+# Joining a full huddle takes a few hundred frames.
+MAX_FRAMES_PER_WINDOW = 1000
+FRAME_WINDOW_SECONDS = 20
+
+logger = structlog.get_logger()
 
 
 async def serve_socket(socket: WebSocket, *, runtime: Runtime, hub: EventHub) -> None:
@@ -37,6 +46,9 @@ async def serve_socket(socket: WebSocket, *, runtime: Runtime, hub: EventHub) ->
         close_code = CloseCode.WORKSPACE_NOT_FOUND
     except ValidationError:
         close_code = CloseCode.INVALID_FRAME
+    except SQLAlchemyError:
+        logger.exception("socket_database_failed")
+        close_code = CloseCode.SERVICE_UNAVAILABLE
     except TimeoutError:
         close_code = CloseCode.TOO_SLOW
     with suppress(WebSocketDisconnect, TimeoutError):
@@ -87,9 +99,16 @@ async def _write_frames(socket: WebSocket, *, subscriber: Subscriber) -> NoRetur
         await socket.send_text(await subscriber.frames.get())
 
 
-async def _read_frames(socket: WebSocket, *, runtime: Runtime, subscriber: Subscriber) -> NoReturn:
+async def _read_frames(socket: WebSocket, *, runtime: Runtime, subscriber: Subscriber) -> CloseCode:
+    arrival_times: deque[float] = deque(maxlen=MAX_FRAMES_PER_WINDOW)
     while True:
         frame = CLIENT_FRAME_ADAPTER.validate_json(await _receive_payload(socket))
+        if (
+            len(arrival_times) == MAX_FRAMES_PER_WINDOW
+            and monotonic() - arrival_times[0] < FRAME_WINDOW_SECONDS
+        ):
+            return CloseCode.TOO_MANY_FRAMES
+        arrival_times.append(monotonic())
         # Shielded because cancelling a statement discards its pooled connection.
         await asyncio.shield(handle_client_frame(frame, runtime=runtime, subscriber=subscriber))
 

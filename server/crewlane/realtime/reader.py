@@ -1,5 +1,6 @@
 import asyncio
 from contextlib import suppress
+from functools import cache
 from uuid import UUID
 
 import structlog
@@ -51,21 +52,25 @@ class WorkspaceReader:
                 session, user_session_ids={subscriber.user_session_id for subscriber in subscribers}
             )
         memberships_by_user = {membership.user_id: membership for membership in memberships}
+
+        @cache
+        def build_frame(user_id: UUID, after_sequence: int) -> str | None:
+            batch = build_event_batch(
+                segment,
+                settings=self._runtime.settings,
+                membership=memberships_by_user[user_id],
+                after_sequence=after_sequence,
+            )
+            return batch.model_dump_json() if batch.items or batch.is_reset else None
+
         for subscriber in subscribers:
-            membership = memberships_by_user.get(subscriber.user_id)
             if subscriber.user_session_id not in valid_session_ids:
                 subscriber.request_close(CloseCode.SESSION_EXPIRED)
-            elif membership is None:
+            elif subscriber.user_id not in memberships_by_user:
                 subscriber.request_close(CloseCode.WORKSPACE_NOT_FOUND)
             elif segment.is_reset or subscriber.last_sequence < segment.last_sequence:
-                batch = build_event_batch(
-                    segment,
-                    settings=self._runtime.settings,
-                    membership=membership,
-                    after_sequence=subscriber.last_sequence,
-                )
+                if frame := build_frame(subscriber.user_id, subscriber.last_sequence):
+                    subscriber.send_frame(frame)
                 subscriber.last_sequence = segment.last_sequence
-                if batch.items or batch.is_reset:
-                    subscriber.send_frame(batch.model_dump_json())
         if segment.has_more:
             self.request_read()

@@ -13,6 +13,8 @@ class CloseCode(IntEnum):
     WORKSPACE_NOT_FOUND = 4404
     TOO_SLOW = 4408
     INVALID_FRAME = 4422
+    TOO_MANY_FRAMES = 4429
+    SERVICE_UNAVAILABLE = 4503
 
 
 @dataclass(eq=False)

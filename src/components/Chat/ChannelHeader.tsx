@@ -25,6 +25,11 @@ export default function ChannelHeader({ channel }: ChannelHeaderProps): ReactNod
 
   return (
     <StackHeader title={label} subtitle={subtitle}>
+      <IconButton
+        icon="magnify"
+        label="Search this conversation"
+        onPress={() => navigation.navigate('Search', { channelId: channel.id })}
+      />
       {!channel.isArchived && <HuddleButton channelId={channel.id} />}
       <IconButton
         icon="dots-vertical"

@@ -11,6 +11,7 @@ import { useCurrentUser, useHasPermission } from '../../hooks/Common/useSession'
 import { copyText } from '../../services/feedback';
 import type { MessageHandlers } from '../../types/chat';
 import { decodeMentions } from '../../utils/mentions';
+import { formatPlainText } from '../../utils/messageMarkup';
 import ActionSheet from '../Common/ActionSheet';
 
 interface MessageActionSheetProps {
@@ -37,7 +38,14 @@ export default function MessageActionSheet({
   const navigation = useAppNavigation();
   const isOwn = message.authorId === useCurrentUser().id;
   const isAdmin = useHasPermission('administer_workspace');
-  const { text } = decodeMentions(message.body, useGetMemberName());
+  const canWriteSales = useHasPermission('write_sales');
+  const getMemberName = useGetMemberName();
+  const { text } = decodeMentions(message.body, getMemberName);
+  const sourceMessage = {
+    id: message.id,
+    channelId: message.channelId,
+    body: formatPlainText(message.body, getMemberName),
+  };
 
   function handleReaction(emoji: string): void {
     onClose();
@@ -61,6 +69,17 @@ export default function MessageActionSheet({
             label: 'Edit message',
             icon: 'pencil-outline',
             onPress: onEdit,
+          },
+        text !== '' && {
+          label: 'Create ticket from message',
+          icon: 'card-plus-outline',
+          onPress: () => navigation.navigate('TicketForm', { sourceMessage }),
+        },
+        text !== '' &&
+          canWriteSales && {
+            label: 'Create lead from message',
+            icon: 'account-plus-outline',
+            onPress: () => navigation.navigate('LeadForm', { sourceMessage }),
           },
         text !== '' && {
           label: 'Copy text',

@@ -12,8 +12,11 @@ import type { MessageResponse } from '../../api/generated';
 import { colors, motion } from '../../config/theme';
 import type { MessageHandlers } from '../../types/chat';
 import { formatTime } from '../../utils/dates';
+import { mayContainTicketKey } from '../../utils/ticketKeys';
 import AppText from '../Common/AppText';
 import HuddleSummary from '../Huddles/HuddleSummary';
+import SharedRecordCard from '../RecordCards/SharedRecordCard';
+import TicketKeyCards from '../RecordCards/TicketKeyCards';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'openActions', label: 'Message actions' }];
 
@@ -76,6 +79,16 @@ function MessageRow({
           ) : (
             <FileAttachment key={file.id} file={file} onLongPress={handleLongPress} />
           ),
+        )}
+        {message.cardType && message.cardId && (
+          <SharedRecordCard
+            recordType={message.cardType}
+            recordId={message.cardId}
+            onLongPress={handleLongPress}
+          />
+        )}
+        {mayContainTicketKey(message.body) && (
+          <TicketKeyCards body={message.body} onLongPress={handleLongPress} />
         )}
         {message.reactions.length > 0 && <ReactionBar message={message} handlers={handlers} />}
         {message.replyCount > 0 && !isInThread && (

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { ScrollView } from 'react-native';
 
@@ -243,6 +244,81 @@ describe('messages', () => {
     });
 
     expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
+  });
+});
+
+describe('records', () => {
+  /** Shares a deal in #general, where a member with the sales role can see it. */
+  async function shareDeal() {
+    const team = await createTeam();
+    const { admin, member, channel } = team;
+    await admin.callApi('PATCH', `/members/${member.id}`, { dashboardRoles: ['sales'] });
+    const deal = await admin.callApi('POST', '/deals', {
+      customerName: 'Alder Hotels',
+      title: 'Lobby',
+      value: '6200.00',
+      stage: 'proposal',
+    });
+    await admin.callApi('POST', `/channels/${channel.id}/cards`, {
+      clientId: randomUUID(),
+      recordType: 'deal',
+      recordId: deal.id,
+    });
+    return team;
+  }
+
+  test('a typed ticket key shows a card that follows the ticket', async () => {
+    const { admin, member } = await createTeam();
+    const project = await admin.callApi('POST', '/projects', { name: 'Controller', key: 'CTL' });
+    const ticket = await admin.callApi('POST', `/projects/${project.id}/tickets`, {
+      clientId: randomUUID(),
+      title: 'Retry pairing',
+    });
+    await launchInChannel(member);
+    await sendText('See CTL-1');
+    await screen.findByText('Retry pairing');
+
+    await admin.callApi('PATCH', `/tickets/${ticket.id}`, {
+      clientId: randomUUID(),
+      status: 'done',
+    });
+
+    expect(await screen.findByText('CTL-1 · Done')).toBeOnTheScreen();
+  });
+
+  test('a deal’s card loses its name and amount when the viewer loses the role', async () => {
+    const { admin, member } = await shareDeal();
+    await launchInChannel(member);
+    await screen.findByText(/6,200/);
+
+    await admin.callApi('PATCH', `/members/${member.id}`, { dashboardRoles: [] });
+
+    await screen.findByText('Your role can’t view this.');
+    expect(screen.queryByText(/Alder|Lobby|6,200/)).toBeNull();
+  });
+
+  test('a message opens the ticket form with its text', async () => {
+    const { admin, member, channel } = await createTeam();
+    await admin.callApi('POST', '/projects', { name: 'Controller', key: 'CTL' });
+    await postMessage(admin, channel, '*Pairing fails*');
+    await launchInChannel(member);
+
+    await chooseMessageAction('Pairing fails', 'Create ticket from message');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pairing fails');
+  });
+
+  test('the inbox entry of a reply opens its thread', async () => {
+    const { admin, member, channel } = await createTeam();
+    const root = await postMessage(member, channel, 'Ship on Friday?');
+    await postMessage(admin, channel, 'Agreed', { threadId: root.id });
+    await launchApp(member);
+
+    await pressControl(/^Inbox/);
+    await pressControl(/replied to a thread/);
+
+    await screen.findByRole('heading', { name: 'Thread' });
+    expect(await screen.findByText('Agreed')).toBeOnTheScreen();
   });
 });
 

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ChannelResponse, MessageResponse } from '../../../src/api/generated';
+import type { Phone, Scenarios } from '../Phone';
+
+const LONG_PRESS_MS = 800;
+const LONG_NAME = 'north-wall-lobby-installation-phase-two';
+const LONG_HISTORY_COUNT = 70;
+
+async function longPressText(phone: Phone, text: string): Promise<void> {
+  await phone.page.getByText(text).filter({ visible: true }).last().click({ delay: LONG_PRESS_MS });
+}
+
+function postMessage(phone: Phone, channelId: string, body: string): Promise<MessageResponse> {
+  return phone.callApi('POST', `/channels/${channelId}/messages`, { clientId: randomUUID(), body });
+}
+
+export const scenarios: Scenarios = {
+  async channel(phone) {
+    await phone.signIn('maya');
+    await phone.captureScreen('list');
+    await phone.pressControl('product');
+    await phone.waitForText('Retry pairing when Wi-Fi drops');
+    await phone.captureScreen('channel');
+    await longPressText(phone, 'Firmware 2.4');
+    await phone.captureScreen('actions');
+    await phone.pressControl('Edit message');
+    await phone.captureScreen('editing');
+    await phone.pressControl('Cancel');
+    await phone.pressControl('3 replies');
+    await phone.fillField('Reply in thread', 'Thanks @');
+    await phone.captureScreen('thread');
+    await phone.pressControl('Back');
+    await phone.setOffline(true);
+    await phone.fillField('Message #product', 'Nice catch. Joining in a minute.');
+    await phone.pressControl('Attach a file');
+    const fileChooser = phone.page.waitForEvent('filechooser');
+    await phone.pressControl('Choose a file');
+    await (
+      await fileChooser
+    ).setFiles({ name: 'Handshake log.txt', mimeType: 'text/plain', buffer: Buffer.alloc(48_000) });
+    await phone.captureScreen('attaching');
+    await phone.pressControl('Send');
+    await phone.captureScreen('pending');
+  },
+
+  async content(phone) {
+    await phone.signIn('maya');
+    await phone.pressControl('sales');
+    await phone.waitForText('Q-0042');
+    await phone.captureScreen('cards');
+    await phone.pressControl('Back');
+    await phone.pressControl('design');
+    await phone.captureScreen('image');
+    await phone.pressControl('Conversation details');
+    await phone.pressControl('Files');
+    await phone.captureScreen('files');
+  },
+
+  async withoutRole(phone) {
+    await phone.signIn('noor');
+    await phone.pressControl('sales');
+    await phone.captureScreen('cards-without-role');
+    await longPressText(phone, 'want brass');
+    await phone.pressControl('Report message');
+    await phone.captureScreen('report');
+  },
+
+  async details(phone) {
+    await phone.signIn('maya');
+    await phone.pressControl('leadership');
+    await phone.pressControl('Conversation details');
+    await phone.captureScreen('details');
+    await phone.pressControl('Members');
+    await phone.captureScreen('members');
+    await phone.openApp();
+    await phone.pressControl('New conversation');
+    await phone.pressControl('New message');
+    await phone.pressControl('Priya Nair', 'checkbox');
+    await phone.captureScreen('new-message');
+    await phone.pressControl('Start conversation');
+    await phone.pressControl('Conversation details');
+    await phone.captureScreen('direct-details');
+  },
+
+  async empty(phone) {
+    await phone.signUp();
+    await phone.captureScreen('list-empty');
+    await phone.pressControl('Create channel');
+    await phone.fillField('Name', LONG_NAME);
+    await phone.pressControl('Private channel', 'switch');
+    await phone.captureScreen('new-channel');
+    await phone.pressControl('Create channel');
+    await phone.waitForText('Write the first message');
+    await phone.captureScreen('channel-empty');
+    await phone.pressControl('Conversation details');
+    await phone.pressControl('Files');
+    await phone.captureScreen('files-empty');
+  },
+
+  async longHistory(phone) {
+    await phone.signUp('Ops', 'Maximiliane Featherstonehaugh-Okonkwo');
+    const { id } = await phone.callApi<ChannelResponse>('POST', '/channels', { name: LONG_NAME });
+    const messages = [];
+    for (let index = 1; index <= LONG_HISTORY_COUNT; index += 1) {
+      messages.push(await postMessage(phone, id, `Pendant ${index} is fitted and tested.`));
+    }
+    await phone.callApi('POST', `/messages/${messages[29]?.id}/reports`, {
+      reason: 'This one failed its test.',
+    });
+    await phone.captureScreen('list-long-names');
+    await phone.pressControl('Reported messages');
+    await phone.captureScreen('reports');
+    await phone.pressControl('Open');
+    await phone.captureScreen('opened-at-message');
+    await phone.pressControl('Jump to latest');
+    await phone.waitForText(`Pendant ${LONG_HISTORY_COUNT}`);
+    await phone.setOffline(true);
+    await phone.fillField('Message', 'That was the last one.');
+    await phone.pressControl('Send');
+    await phone.callApi('PATCH', `/channels/${id}`, { isArchived: true });
+    await phone.setOffline(false);
+    await phone.waitForText('Not sent');
+    await phone.captureScreen('refused-in-archived-channel');
+  },
+
+  async loadStates(phone) {
+    await phone.signIn('maya');
+    await phone.captureLoadStates('list', /api\/channels\?/, () => phone.openTab('Chat'));
+    await phone.captureLoadStates('channel', /\/messages/, () => phone.pressControl('general'));
+  },
+};
