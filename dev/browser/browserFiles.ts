@@ -18,6 +18,7 @@ export const browserFileSystem: FileSystem = {
   resolveUri: ({ uri }) => uri,
   hasFile: ({ uri }) => objectUrls.has(uri),
   deleteFile: ({ uri }) => objectUrls.delete(uri),
+  clearDownloads: async () => undefined,
 
   async uploadFile({ uri }, { url, headers, fields, signal, onProgress }) {
     const file = await (await fetch(uri)).blob();

@@ -29,7 +29,7 @@ def prepare_database(settings: DevSettings) -> None:
 
 def run_dev_api(settings: DevSettings) -> None:
     print(f"API at {settings.public_url}. Demo logins are in dev/README.md.", flush=True)
-    run_api_server("dev.app:create_dev_app", settings, should_reload=True)
+    run_api_server("dev.app:create_dev_app", settings, reload_directories=["crewlane", "dev"])
 
 
 def run_dev_worker(settings: DevSettings) -> None:

@@ -1,12 +1,14 @@
 import { fetch } from 'expo/fetch';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { TRANSFER_STALL_TIMEOUT_MS } from '../config/limits';
 import type { LocalFile } from '../types/files';
 import { sanitizeFileName } from '../utils/files';
 
 const RETAINED_DIRECTORY_NAME = 'outbox';
+const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 
 export interface HttpResult {
   status: number;
@@ -37,6 +39,8 @@ export interface FileSystem {
   resolveUri(file: LocalFile): string;
   hasFile(file: LocalFile): boolean;
   deleteFile(file: LocalFile): void;
+  /** Deletes the downloads and images that the phone has cached, of every workspace. */
+  clearDownloads(): Promise<void>;
   /** Sends `file` as the multipart field `file`. Resolves for any HTTP status. */
   uploadFile(file: LocalFile, upload: FileUpload): Promise<HttpResult>;
   /** Resolves with the saved file, or with the response if the server refuses. */
@@ -61,6 +65,14 @@ export const nativeFileSystem: FileSystem = {
     if (storedFile.exists) {
       storedFile.delete();
     }
+  },
+
+  async clearDownloads() {
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+    if (directory.exists) {
+      directory.delete();
+    }
+    await Image.clearDiskCache();
   },
 
   uploadFile(file, { url, headers, fields, signal, onProgress }) {
@@ -88,7 +100,12 @@ export const nativeFileSystem: FileSystem = {
       if (!response.ok || !response.body) {
         return { status: response.status, body: await response.text() };
       }
-      const file = new File(Paths.cache, 'downloads', randomUUID(), sanitizeFileName(name));
+      const file = new File(
+        Paths.cache,
+        DOWNLOAD_DIRECTORY_NAME,
+        randomUUID(),
+        sanitizeFileName(name),
+      );
       file.create({ intermediates: true });
       const handle = file.open();
       try {

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { CachePersister, getCacheScope } from './cachePersistence';
 import type { Services } from '../services/services';
-import { useSessionStore } from '../stores/sessionStore';
+import { type SessionState, useSessionStore } from '../stores/sessionStore';
 import { applyEventBatch } from './events/applyEventBatch';
 import { EventStream } from './events/EventStream';
 import { createQueryClient, retryFailedQueriesOnReconnect } from './queryClient';
@@ -57,6 +57,16 @@ export class WorkspaceSync {
       }),
       eventStream.start(),
       retryFailedQueriesOnReconnect(queryClient),
+      useSessionStore.subscribe((state, previousState) => {
+        if (
+          state.workspaceId === workspaceId &&
+          getRightsKey(state) !== getRightsKey(previousState)
+        ) {
+          // What the old roles could read is dropped, or refused when it is fetched again.
+          queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+          void queryClient.invalidateQueries();
+        }
+      }),
       // Requests take the open workspace's id, so this cache must stop before React unmounts it.
       useSessionStore.subscribe((state) => {
         if (state.workspaceId !== workspaceId) {
@@ -71,4 +81,9 @@ export class WorkspaceSync {
     this.stopFunctions.splice(0).forEach((stopFunction) => stopFunction());
     this.queryClient.clear();
   }
+}
+
+function getRightsKey({ workspaces, workspaceId }: SessionState): string {
+  const workspace = workspaces?.find(({ id }) => id === workspaceId);
+  return JSON.stringify([workspace?.isAdmin, workspace?.dashboardRoles]);
 }

@@ -34,6 +34,11 @@ export function watchForAccessLoss(services: Services): () => void {
     if (state.workspaces !== previousState.workspaces) {
       deleteInaccessibleData(state, services).catch(services.crashReporter.reportError);
     }
+    const isListed = ({ id }: { id: string }): boolean =>
+      state.workspaces?.some((workspace) => workspace.id === id) ?? false;
+    if (previousState.workspaces?.every(isListed) === false) {
+      services.fileSystem.clearDownloads().catch(services.crashReporter.reportError);
+    }
   });
 }
 

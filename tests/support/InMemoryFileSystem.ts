@@ -6,6 +6,7 @@ import type { FileSystem } from '../../src/services/fileSystem';
 /** Keeps files in memory, and makes real transfers. */
 export class InMemoryFileSystem implements FileSystem {
   readonly contents = new Map<string, Buffer>();
+  private readonly downloads = [];
 
   createFile(name, content, mime = 'application/octet-stream') {
     const uri = `memory://${randomUUID()}`;
@@ -31,6 +32,10 @@ export class InMemoryFileSystem implements FileSystem {
 
   deleteFile({ uri }) {
     this.contents.delete(uri);
+  }
+
+  async clearDownloads() {
+    this.downloads.splice(0).forEach((file) => this.deleteFile(file));
   }
 
   async uploadFile(file, { url, headers, fields, signal, onProgress }) {
@@ -60,6 +65,11 @@ export class InMemoryFileSystem implements FileSystem {
       responseType: 'arraybuffer',
       validateStatus: null,
     });
-    return status === 200 ? this.createFile(name, data, mime) : { status, body: data.toString() };
+    if (status !== 200) {
+      return { status, body: data.toString() };
+    }
+    const file = this.createFile(name, data, mime);
+    this.downloads.push(file);
+    return file;
   }
 }

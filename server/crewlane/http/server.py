@@ -8,14 +8,17 @@ SHUTDOWN_TIMEOUT_SECONDS = 20
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 
 
-def run_api_server(app_factory: str, settings: Settings, *, should_reload: bool = False) -> None:
+def run_api_server(
+    app_factory: str, settings: Settings, *, reload_directories: list[str] | None = None
+) -> None:
     """Serve the app that the import string `app_factory` builds, until the process is stopped."""
     uvicorn.run(
         app_factory,
         factory=True,
         host=settings.host,
         port=settings.port,
-        reload=should_reload,
+        reload=reload_directories is not None,
+        reload_dirs=reload_directories,
         ws_max_size=MAX_SOCKET_FRAME_BYTES,
         ws_per_message_deflate=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,

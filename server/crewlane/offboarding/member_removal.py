@@ -3,17 +3,17 @@ from uuid import UUID
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+import crewlane.deals.handover as deals
+import crewlane.leads.handover as leads
+import crewlane.meetings.handover as meetings
+import crewlane.tickets.handover as tickets
 from crewlane.chat.offboarding import remove_member_from_chat
 from crewlane.core.errors import InvalidInputError
 from crewlane.core.permissions import Permission
-from crewlane.deals import handover as deals
-from crewlane.leads import handover as leads
-from crewlane.meetings import handover as meetings
 from crewlane.members.service import end_membership, get_member_for_update
 from crewlane.notifications.models import Notification
 from crewlane.notifications.service import delete_notifications
 from crewlane.offboarding.schemas import OpenWork
-from crewlane.tickets import handover as tickets
 from crewlane.workspaces.access import get_active_membership, require_permission
 from crewlane.workspaces.models import Membership
 from crewlane.workspaces.service import lock_workspace

@@ -16,6 +16,10 @@ async function countStoredKeys(workspaceId) {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(workspaceId)).length;
 }
 
+async function readStoredText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
 async function assignTicket(admin, assignee) {
   const project = await admin.callApi('POST', '/projects', { name: 'Controller', key: 'CTL' });
   return admin.callApi('POST', `/projects/${project.id}/tickets`, {
@@ -93,6 +97,19 @@ describe('members', () => {
 
     await screen.findByText('You no longer have access to Ops.');
     await waitFor(async () => expect(await countStoredKeys(admin.workspace.id)).toBe(0));
+  });
+
+  test('losing a role deletes its records from the phone', async () => {
+    const admin = await createAdmin();
+    const member = await admin.addMember('Ben Member', ['sales']);
+    await admin.callApi('POST', '/leads', { name: 'Dana Kerr', source: 'Fair' });
+    await launchApp(member);
+    await openTab('Sales');
+    await waitFor(async () => expect(await readStoredText()).toContain('Dana Kerr'));
+
+    await admin.callApi('PATCH', `/members/${member.id}`, { dashboardRoles: [] });
+
+    await waitFor(async () => expect(await readStoredText()).not.toContain('Dana Kerr'));
   });
 
   test('a member leaves the workspace', async () => {
