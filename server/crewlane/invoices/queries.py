@@ -4,7 +4,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row
+from sqlalchemy import BindParameter, ColumnElement, Row, bindparam
 from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -43,12 +43,6 @@ from crewlane.workspaces.models import Membership
 INVOICE_BALANCE = col(Invoice.total) - col(Invoice.paid_amount)
 IS_OPEN_INVOICE = col(Invoice.status).in_(OPEN_INVOICE_STATUSES)
 
-_SUMMARY_COLUMNS = (
-    *get_response_columns(Invoice, InvoiceSummary),
-    INVOICE_BALANCE.label("balance"),
-    col(Invoice.created_at),
-)
-
 
 @dataclass(frozen=True)
 class InvoiceFilter:
@@ -59,8 +53,17 @@ class InvoiceFilter:
     query: str
 
 
-def build_overdue_condition(today: date) -> ColumnElement[bool]:
+def build_overdue_condition(today: date | BindParameter[date]) -> ColumnElement[bool]:
     return and_(IS_OPEN_INVOICE, Invoice.due_date < today)
+
+
+_IS_OVERDUE = build_overdue_condition(bindparam("today"))
+_SUMMARIES = Select[Any](
+    *get_response_columns(Invoice, InvoiceSummary),
+    INVOICE_BALANCE.label("balance"),
+    _IS_OVERDUE.label("is_overdue"),
+    col(Invoice.created_at),
+)
 
 
 async def list_invoices(
@@ -71,8 +74,7 @@ async def list_invoices(
     page: PageRequest,
 ) -> InvoicePage:
     require_permission(membership, Permission.READ_INVOICES)
-    is_overdue = build_overdue_condition(get_today(membership.workspace.time_zone))
-    statement = Select[Any](*_SUMMARY_COLUMNS, is_overdue.label("is_overdue")).where(
+    statement = _SUMMARIES.where(
         Invoice.workspace_id == membership.workspace_id,
         build_contains_condition(
             invoice_filter.query, col(Invoice.number), col(Invoice.customer_name)
@@ -81,7 +83,7 @@ async def list_invoices(
     if invoice_filter.statuses:
         statement = statement.where(col(Invoice.status).in_(invoice_filter.statuses))
     if invoice_filter.is_overdue:
-        statement = statement.where(is_overdue)
+        statement = statement.where(_IS_OVERDUE)
     if invoice_filter.customer_id:
         customer = await get_customer(
             session, membership=membership, customer_id=invoice_filter.customer_id
@@ -96,12 +98,11 @@ async def list_invoices(
         session,
         statement,
         page=page,
+        parameters={"today": get_today(membership.workspace.time_zone)},
         order_by=[col(Invoice.issue_date), col(Invoice.created_at), col(Invoice.id)],
         is_descending=True,
     )
-    return InvoicePage(
-        items=[InvoiceSummary(**row._asdict()) for row in rows.items], next_cursor=rows.next_cursor
-    )
+    return InvoicePage.model_validate(rows)
 
 
 async def get_receivables(

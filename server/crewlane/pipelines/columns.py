@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import CompoundSelect, Row, Select, union_all
+from sqlalchemy import CompoundSelect, Select, union_all
 from sqlmodel import col
 
 from crewlane.core.pagination import RowPage, encode_cursor
@@ -27,8 +27,8 @@ def select_first_pages(
     )
 
 
-def get_first_page(rows: Sequence[Row[Any]], stage: StrEnum) -> RowPage[dict[str, Any]]:
-    cards = [row._asdict() for row in rows if row.stage == stage]
+def get_first_page(rows: Sequence[dict[str, Any]], stage: StrEnum) -> RowPage[dict[str, Any]]:
+    cards = [row for row in rows if row["stage"] == stage]
     if len(cards) <= COLUMN_PAGE_SIZE:
         return RowPage(items=cards, next_cursor=None)
     last_card = cards[COLUMN_PAGE_SIZE - 1]

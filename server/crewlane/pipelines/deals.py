@@ -13,6 +13,7 @@ from crewlane.core.columns import get_response_columns
 from crewlane.core.money import ZERO_AMOUNT
 from crewlane.core.pagination import PageRequest, fetch_page
 from crewlane.core.permissions import Permission
+from crewlane.core.rows import convert_rows_to_dicts
 from crewlane.core.text_search import build_contains_condition
 from crewlane.customers.access import get_customer
 from crewlane.deals.models import OPEN_DEAL_STAGES, Deal, DealStage
@@ -68,7 +69,7 @@ async def get_deal_pipeline(session: AsyncSession, *, membership: Membership) ->
         "quarter_start": get_day_start(date(today.year, quarter * 3 - 2, 1), time_zone),
     }
     connection = await session.connection()
-    rows = (await connection.execute(_FIRST_PAGES, parameters)).all()
+    rows = convert_rows_to_dicts((await connection.execute(_FIRST_PAGES, parameters)).all())
     columns = {
         stage: DealColumn(
             **vars(get_first_page(rows, stage)), stage=stage, count=0, value=ZERO_AMOUNT

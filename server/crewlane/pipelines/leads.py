@@ -8,6 +8,7 @@ from sqlmodel.sql.expression import Select
 from crewlane.core.columns import get_response_columns
 from crewlane.core.pagination import PageRequest, fetch_page
 from crewlane.core.permissions import Permission
+from crewlane.core.rows import convert_rows_to_dicts
 from crewlane.leads.models import Lead, LeadStage
 from crewlane.leads.schemas import LeadSummary
 from crewlane.pipelines.columns import get_first_page, select_first_pages
@@ -29,7 +30,7 @@ async def get_lead_pipeline(session: AsyncSession, *, membership: Membership) ->
     require_permission(membership, Permission.READ_SALES)
     parameters = {"workspace_id": membership.workspace_id}
     connection = await session.connection()
-    rows = (await connection.execute(_FIRST_PAGES, parameters)).all()
+    rows = convert_rows_to_dicts((await connection.execute(_FIRST_PAGES, parameters)).all())
     counts = dict((await session.exec(_COUNTS, params=parameters)).all())
     return LeadPipeline(
         columns=[

@@ -8,6 +8,7 @@ import type { DealStage, DealSummary } from '../../api/generated';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useFormatMoney } from '../../hooks/Common/useFormatMoney';
 import { useHasPermission } from '../../hooks/Common/useSession';
+import { useSpreadsheetActions } from '../../hooks/Imports/useSpreadsheetActions';
 import { useDealPipeline } from '../../hooks/Sales/useDeals';
 import type { KanbanMove } from '../../types/kanban';
 import { joinDetails } from '../../utils/text';
@@ -25,6 +26,7 @@ export default function DealBoard(): ReactNode {
   const { query, columns, isEmpty, moveCard } = useDealPipeline();
   const [visibleColumnIndex, setVisibleColumnIndex] = useState(0);
   const [lostDealId, setLostDealId] = useState<string | null>(null);
+  const { importAction } = useSpreadsheetActions('deal');
   const handlePressCard = useCallback(
     ({ id }: DealSummary) => navigation.navigate('DealDetail', { dealId: id }),
     [navigation],
@@ -53,6 +55,7 @@ export default function DealBoard(): ReactNode {
             title="No deals yet"
             message="Follow each sale from prospect to won, and see what your pipeline is worth."
             action={addAction && { ...addAction, icon: 'plus' }}
+            secondaryAction={importAction}
           />
         ) : (
           <>

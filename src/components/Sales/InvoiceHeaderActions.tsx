@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { InvoiceResponse } from '../../api/generated';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
+import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useHasPermission } from '../../hooks/Common/useSession';
 import {
   useDeleteInvoice,
@@ -11,6 +12,7 @@ import {
 import { useSharePdf } from '../../hooks/Sales/useSharePdf';
 import type { MailKind } from '../../types/routes/sales';
 import { getInvoiceTitle, isIssuedInvoice, OPEN_INVOICE_STATUSES } from '../../utils/salesLabels';
+import ShareToChannelSheet from '../Chat/ShareToChannelSheet';
 import ConfirmingMenuButton, {
   createDeleteAction,
   type MenuAction,
@@ -26,6 +28,7 @@ export default function InvoiceHeaderActions({ invoice }: InvoiceHeaderActionsPr
   const title = getInvoiceTitle(invoice);
   const navigation = useAppNavigation();
   const canWrite = useHasPermission('write_invoices');
+  const channelSheet = useDisclosure();
   const { sharePdf, isPreparing } = useSharePdf(`/api/invoices/${id}/pdf`, title);
   const voiding = useVoidInvoice(id);
   const deletion = useDeleteInvoice(id);
@@ -94,8 +97,19 @@ export default function InvoiceHeaderActions({ invoice }: InvoiceHeaderActionsPr
             onPress: () =>
               navigation.navigate('CustomerDetail', { customerId: invoice.customerId }),
           },
+          {
+            label: 'Share to channel',
+            icon: 'message-arrow-right-outline',
+            onPress: channelSheet.open,
+          },
           ...(canWrite ? writeActions : []),
         ]}
+      />
+      <ShareToChannelSheet
+        isOpen={channelSheet.isOpen}
+        recordType="invoice"
+        recordId={id}
+        onClose={channelSheet.close}
       />
     </>
   );

@@ -5,6 +5,7 @@ import { addStageIcons } from './StageIcon';
 import type { LeadSummary } from '../../api/generated';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useHasPermission } from '../../hooks/Common/useSession';
+import { useSpreadsheetActions } from '../../hooks/Imports/useSpreadsheetActions';
 import { useLeadPipeline } from '../../hooks/Sales/useLeads';
 import { formatTimestamp } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
@@ -21,6 +22,7 @@ export default function LeadBoard(): ReactNode {
   const navigation = useAppNavigation();
   const canWrite = useHasPermission('write_sales');
   const { query, columns, isEmpty, moveCard } = useLeadPipeline();
+  const { importAction } = useSpreadsheetActions('lead');
   const handlePressCard = useCallback(
     ({ id }: LeadSummary) => navigation.navigate('LeadDetail', { leadId: id }),
     [navigation],
@@ -38,6 +40,7 @@ export default function LeadBoard(): ReactNode {
             title="No leads yet"
             message="Keep track of people who might buy, and convert the promising ones into deals."
             action={addAction && { ...addAction, icon: 'plus' }}
+            secondaryAction={importAction}
           />
         ) : (
           <>

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 
 import type { QuotationResponse } from '../../api/generated';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
+import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useHasPermission } from '../../hooks/Common/useSession';
 import { useConvertQuotation } from '../../hooks/Sales/useInvoices';
 import { useDeleteQuotation } from '../../hooks/Sales/useQuotations';
 import { useSharePdf } from '../../hooks/Sales/useSharePdf';
 import { useRevokeSigningRequest } from '../../hooks/Signing/useSigning';
+import ShareToChannelSheet from '../Chat/ShareToChannelSheet';
 import ConfirmingMenuButton, { createDeleteAction } from '../Common/ConfirmingMenuButton';
 import IconButton from '../Common/IconButton';
 import { createWithdrawAction } from '../Signing/withdrawAction';
@@ -22,6 +24,7 @@ export default function QuotationHeaderActions({
   const navigation = useAppNavigation();
   const canWrite = useHasPermission('write_sales');
   const canInvoice = useHasPermission('write_invoices');
+  const channelSheet = useDisclosure();
   const { sharePdf, isPreparing } = useSharePdf(`/api/quotations/${id}/pdf`, `Quotation ${number}`);
   const conversion = useConvertQuotation(id);
   const deletion = useDeleteQuotation(id);
@@ -49,6 +52,11 @@ export default function QuotationHeaderActions({
             onPress: () => navigation.navigate('QuotationForm', { source: quotation }),
           },
           {
+            label: 'Share to channel',
+            icon: 'message-arrow-right-outline',
+            onPress: channelSheet.open,
+          },
+          {
             label: 'View customer',
             icon: 'domain',
             onPress: () =>
@@ -73,6 +81,12 @@ export default function QuotationHeaderActions({
               'Any link that you sent stops working. This can’t be undone.',
             ),
         ]}
+      />
+      <ShareToChannelSheet
+        isOpen={channelSheet.isOpen}
+        recordType="quotation"
+        recordId={id}
+        onClose={channelSheet.close}
       />
     </>
   );

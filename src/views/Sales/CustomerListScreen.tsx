@@ -3,12 +3,14 @@ import { type ReactNode, useState } from 'react';
 import EmptyState from '../../components/Common/EmptyState';
 import IconButton from '../../components/Common/IconButton';
 import ListIllustration from '../../components/Common/ListIllustration';
+import MenuButton from '../../components/Common/MenuButton';
 import QueryList from '../../components/Common/QueryList';
 import Screen from '../../components/Common/Screen';
 import SearchBar from '../../components/Common/SearchBar';
 import StackHeader from '../../components/Common/StackHeader';
 import CustomerRow from '../../components/Sales/CustomerRow';
 import { useHasPermission } from '../../hooks/Common/useSession';
+import { useSpreadsheetActions } from '../../hooks/Imports/useSpreadsheetActions';
 import { useCustomers } from '../../hooks/Sales/useCustomers';
 import type { ScreenProps } from '../../types/routes';
 
@@ -16,6 +18,7 @@ export default function CustomerListScreen({ navigation }: ScreenProps<'Customer
   const canWrite = useHasPermission('write_sales');
   const [searchText, setSearchText] = useState('');
   const customers = useCustomers(searchText);
+  const { importAction, exportAction } = useSpreadsheetActions('customer');
   const handleAdd = (): void => navigation.navigate('CustomerForm');
   return (
     <Screen
@@ -24,6 +27,7 @@ export default function CustomerListScreen({ navigation }: ScreenProps<'Customer
           {canWrite && (
             <IconButton icon="plus" label="New customer" color="accentText" onPress={handleAdd} />
           )}
+          <MenuButton actions={[importAction, exportAction]} />
         </StackHeader>
       }
     >
@@ -51,6 +55,7 @@ export default function CustomerListScreen({ navigation }: ScreenProps<'Customer
               title="No customers yet"
               message="They appear here when you add a deal or an invoice, or convert a lead."
               action={canWrite && { label: 'Add customer', icon: 'plus', onPress: handleAdd }}
+              secondaryAction={importAction}
             />
           )
         }

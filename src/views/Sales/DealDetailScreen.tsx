@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import ShareToChannelSheet from '../../components/Chat/ShareToChannelSheet';
 import ConfirmingMenuButton, {
   createDeleteAction,
 } from '../../components/Common/ConfirmingMenuButton';
@@ -10,6 +11,7 @@ import DealNoteRow from '../../components/Sales/DealNoteRow';
 import DealOverview from '../../components/Sales/DealOverview';
 import RelatedQuotations from '../../components/Sales/RelatedQuotations';
 import RelatedRecords from '../../components/Sales/RelatedRecords';
+import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useHasPermission } from '../../hooks/Common/useSession';
 import { useDealNotes } from '../../hooks/Sales/useDealNotes';
 import { useDeal, useDeleteDeal } from '../../hooks/Sales/useDeals';
@@ -25,6 +27,7 @@ export default function DealDetailScreen({
   const dealQuery = useDeal(dealId);
   const notes = useDealNotes(dealId);
   const deletion = useDeleteDeal(dealId);
+  const channelSheet = useDisclosure();
   return (
     <RecordScreen
       query={dealQuery}
@@ -39,7 +42,20 @@ export default function DealDetailScreen({
             />
           )}
           <ConfirmingMenuButton
-            actions={[canWrite && createDeleteAction('deal', deletion.mutate)]}
+            actions={[
+              {
+                label: 'Share to channel',
+                icon: 'message-arrow-right-outline',
+                onPress: channelSheet.open,
+              },
+              canWrite && createDeleteAction('deal', deletion.mutate),
+            ]}
+          />
+          <ShareToChannelSheet
+            isOpen={channelSheet.isOpen}
+            recordType="deal"
+            recordId={dealId}
+            onClose={channelSheet.close}
           />
         </>
       )}

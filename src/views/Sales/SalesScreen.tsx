@@ -11,6 +11,8 @@ import DealBoard from '../../components/Sales/DealBoard';
 import InvoiceList from '../../components/Sales/InvoiceList';
 import LeadBoard from '../../components/Sales/LeadBoard';
 import QuotationList from '../../components/Sales/QuotationList';
+import SalesSpreadsheetMenu from '../../components/Sales/SalesSpreadsheetMenu';
+import { layout } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useHasPermission } from '../../hooks/Common/useSession';
 
@@ -48,7 +50,10 @@ export default function SalesScreen(): ReactNode {
       offlineMessage="Changes to sales need a connection."
     >
       <View style={salesStyles.segments}>
-        <SegmentedControl segments={SEGMENTS} value={segment} onChange={setSegment} />
+        <View style={layout.fill}>
+          <SegmentedControl segments={SEGMENTS} value={segment} onChange={setSegment} />
+        </View>
+        <SalesSpreadsheetMenu />
       </View>
       {segment === 'leads' && <LeadBoard />}
       {segment === 'deals' && <DealBoard />}

@@ -3,7 +3,13 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../config/theme';
 
 export const salesStyles = StyleSheet.create({
-  segments: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  segments: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   suggestions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
