@@ -72,7 +72,7 @@ function FakeVideoView(): ReactNode {
       viewBox="0 0 100 140"
       width="100%"
       height="100%"
-      preserveAspectRatio="xMidYMax slice"
+      preserveAspectRatio="xMidYMid slice"
       style={StyleSheet.absoluteFill}
     >
       <Rect width={100} height={140} fill={colors.borderStrong} />

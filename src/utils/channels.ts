@@ -1,5 +1,6 @@
 import { formatCount, getFirstName } from './text';
 import type { ChannelResponse, HuddleResponse } from '../api/generated';
+import type { PendingMessage } from '../types/chat';
 
 /** The author shown for a message that the server posted. */
 export const SYSTEM_AUTHOR_NAME = 'Crewlane';
@@ -8,6 +9,7 @@ export type ChannelListRow = { key: string } & (
   | { type: 'header'; title: string; detail?: string }
   | { type: 'channel'; channel: ChannelResponse }
   | { type: 'huddle'; channel: ChannelResponse; huddle: HuddleResponse }
+  | { type: 'unsent'; entry: PendingMessage }
 );
 
 export function getOtherMemberIds(channel: ChannelResponse, userId: string): string[] {
@@ -60,11 +62,20 @@ export function sortByActivity(channels: readonly ChannelResponse[]): ChannelRes
 export function buildChannelRows(
   channels: readonly ChannelResponse[],
   huddles: readonly HuddleResponse[],
+  pendingMessages: readonly PendingMessage[],
 ): ChannelListRow[] {
   const rows = huddles.flatMap((huddle): ChannelListRow[] => {
     const channel = channels.find(({ id }) => id === huddle.channelId);
     return channel ? [{ type: 'huddle', key: huddle.id, channel, huddle }] : [];
   });
+  // A refused message whose channel the user has lost has no other place to be copied from.
+  const unsentMessages = pendingMessages.filter(
+    ({ failureMessage, payload }) =>
+      failureMessage !== null && !channels.some(({ id }) => id === payload.channelId),
+  );
+  rows.push(
+    ...unsentMessages.map((entry) => ({ type: 'unsent' as const, key: entry.clientId, entry })),
+  );
   const sortedChannels = sortByActivity(channels);
   for (const title of ['Unread', 'Channels', 'Direct messages', 'Archived']) {
     const sectionChannels = sortedChannels.filter((channel) => getSectionTitle(channel) === title);

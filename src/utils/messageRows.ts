@@ -3,6 +3,8 @@ import type { MessageResponse } from '../api/generated';
 import type { PendingMessage } from '../types/chat';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
+// This many rows are in view when the list is at its end, also on a small phone.
+const VISIBLE_ROW_COUNT = 4;
 
 export type MessageListRow = { key: string } & (
   | { type: 'day'; date: string }
@@ -19,6 +21,8 @@ interface MessageRowSources {
   userId: string;
   /** The read position when the channel was opened, or null if nothing was unread. */
   lastReadNumber: number | null;
+  /** The message that the list opens at, which always shows its author. */
+  anchorNumber: number | null;
   threadRoot?: MessageResponse;
 }
 
@@ -27,6 +31,7 @@ export function buildMessageRows({
   pendingMessages,
   userId,
   lastReadNumber,
+  anchorNumber,
   threadRoot,
 }: MessageRowSources): MessageListRow[] {
   const rows: MessageListRow[] = [];
@@ -45,7 +50,12 @@ export function buildMessageRows({
     const previousRow = rows.at(-1);
     const isGrouped =
       previousRow?.type === 'message' && isContinuation(previousRow.message, message);
-    rows.push({ type: 'message', key: message.id, message, hasHeader: !isGrouped });
+    rows.push({
+      type: 'message',
+      key: message.id,
+      message,
+      hasHeader: !isGrouped || message.number === anchorNumber,
+    });
   }
 
   if (threadRoot) {
@@ -72,6 +82,21 @@ export function buildMessageRows({
     }
   }
   return rows;
+}
+
+/** Returns the row to open the list at, or undefined if its end shows every unread message. */
+export function findUnreadIndex(rows: readonly MessageListRow[]): number | undefined {
+  const index = rows.findIndex(({ type }) => type === 'unread');
+  return index >= 0 && rows.length - index > VISIBLE_ROW_COUNT ? index : undefined;
+}
+
+/** Returns the row before the message `anchorId`, so that the message has some context. */
+export function findAnchorIndex(
+  rows: readonly MessageListRow[],
+  anchorId: string | undefined,
+): number | undefined {
+  const index = rows.findIndex(({ key }) => key === anchorId);
+  return index >= 0 ? Math.max(0, index - 1) : undefined;
 }
 
 function isContinuation(previous: MessageResponse, message: MessageResponse): boolean {

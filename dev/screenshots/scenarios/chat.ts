@@ -41,7 +41,7 @@ export const scenarios: Scenarios = {
     ).setFiles({ name: 'Handshake log.txt', mimeType: 'text/plain', buffer: Buffer.alloc(48_000) });
     await phone.captureScreen('attaching');
     await phone.pressControl('Send');
-    await phone.captureScreen('pending');
+    await phone.saveScreenshot('pending');
   },
 
   async content(phone) {
@@ -55,6 +55,12 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Conversation details');
     await phone.pressControl('Files');
     await phone.captureScreen('files');
+    await phone.pressControl('Alder lobby');
+    await phone.captureScreen('image-viewer');
+    await phone.openApp();
+    await phone.pressControl('product');
+    await phone.pressControl('Add a reaction');
+    await phone.captureScreen('emoji-picker');
   },
 
   async withoutRole(phone) {

@@ -1,5 +1,6 @@
 """Channels as one member sees them, with counts and last message, in a single statement."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -20,6 +21,7 @@ from crewlane.chat.models import (
 from crewlane.chat.schemas import ChannelPage, ChannelResponse
 from crewlane.core.errors import NotFoundError
 from crewlane.core.pagination import PageRequest, RowPage, fetch_page
+from crewlane.core.rows import convert_rows_to_dicts
 from crewlane.files.models import FileAsset
 from crewlane.workspaces.models import Membership
 
@@ -27,7 +29,21 @@ from crewlane.workspaces.models import Membership
 MAX_UNREAD_COUNT = 100
 
 _READER_ID: BindParameter[UUID] = bindparam("reader_id")
-_LAST_READ_NUMBER = func.coalesce(ChannelReadState.last_read_number, 0)
+# The aggregates give a row of defaults when none is stored. With an outer join, COALESCE would
+# move into the comparisons below, and row-level security keeps those out of an index scan.
+_READ_STATE = (
+    select(
+        func.coalesce(func.max(ChannelReadState.last_read_number), 0).label("last_read_number"),
+        func.coalesce(func.bool_or(ChannelReadState.is_muted), False).label("is_muted"),
+    )
+    .where(
+        ChannelReadState.workspace_id == Channel.workspace_id,
+        ChannelReadState.channel_id == Channel.id,
+        col(ChannelReadState.user_id) == _READER_ID,
+    )
+    .lateral()
+)
+_LAST_READ_NUMBER = _READ_STATE.c.last_read_number
 _IS_VISIBLE_IN_CHANNEL = and_(
     Message.workspace_id == Channel.workspace_id,
     Message.channel_id == Channel.id,
@@ -87,21 +103,13 @@ _READABLE_CHANNELS: Select[*tuple[Any, ...]] = (
         *CONVERSATION_COLUMNS,
         col(Channel.topic),
         col(Channel.created_at),
-        func.coalesce(ChannelReadState.is_muted, False).label("is_muted"),
-        _LAST_READ_NUMBER.label("last_read_number"),
+        *_READ_STATE.c,
         _UNREAD_COUNT.label("unread_count"),
         _MENTION_COUNT.label("mention_count"),
         Bundle("last_message", *_LAST_MESSAGE.c),
     )
     .select_from(Channel)
-    .outerjoin(
-        ChannelReadState,
-        and_(
-            ChannelReadState.workspace_id == Channel.workspace_id,
-            ChannelReadState.channel_id == Channel.id,
-            col(ChannelReadState.user_id) == _READER_ID,
-        ),
-    )
+    .join(_READ_STATE, true())
     .outerjoin(_LAST_MESSAGE, true())
     .where(
         Channel.workspace_id == bindparam("workspace_id"),
@@ -120,9 +128,7 @@ async def list_channels(
         page=page,
         order_by=[col(Channel.id)],
     )
-    return ChannelPage(
-        items=[_build_channel_response(row) for row in rows.items], next_cursor=rows.next_cursor
-    )
+    return ChannelPage(items=_build_channel_responses(rows.items), next_cursor=rows.next_cursor)
 
 
 async def get_channel_response(
@@ -135,7 +141,7 @@ async def get_channel_response(
     ).first()
     if row is None:
         raise NotFoundError(f"channel_id={channel_id} is not readable by the caller")
-    return _build_channel_response(row)
+    return _build_channel_responses([row])[0]
 
 
 def _build_parameters(membership: Membership) -> dict[str, object]:
@@ -146,6 +152,12 @@ def _build_parameters(membership: Membership) -> dict[str, object]:
     }
 
 
-def _build_channel_response(row: Any) -> ChannelResponse:
-    last_message = row.last_message if row.last_message.id else None
-    return ChannelResponse.model_validate({**row._asdict(), "last_message": last_message})
+def _build_channel_responses(rows: Sequence[Any]) -> list[ChannelResponse]:
+    channels = convert_rows_to_dicts(rows)
+    messages = convert_rows_to_dicts([channel["last_message"] for channel in channels])
+    return [
+        ChannelResponse.model_validate(
+            {**channel, "last_message": message if message["id"] else None}
+        )
+        for channel, message in zip(channels, messages, strict=True)
+    ]

@@ -12,7 +12,7 @@ from crewlane.chat.errors import EmptyMessageError, NotMessageAuthorError
 from crewlane.chat.events import record_message_event, record_message_update
 from crewlane.chat.mentions import store_mentions
 from crewlane.chat.models import Message, MessageAttachment, MessageKind, MessageMention, Reaction
-from crewlane.chat.notifications import notify_mentioned_members, update_quoted_text
+from crewlane.chat.notifications import notify_mentioned_members, revise_notifications
 from crewlane.chat.posting import require_open_conversation
 from crewlane.chat.threads import get_thread_root_for_update, refresh_thread_summary
 from crewlane.core.clock import get_current_time
@@ -49,7 +49,7 @@ async def update_message(
         )
     )
     mentioned_ids = await store_mentions(session, message=message, conversation=conversation)
-    await update_quoted_text(session, message=message)
+    await revise_notifications(session, message=message, mentioned_ids=mentioned_ids)
     await notify_mentioned_members(
         session, message=message, conversation=conversation, user_ids=mentioned_ids
     )

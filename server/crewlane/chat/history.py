@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,6 +17,11 @@ from crewlane.core.settings import Settings
 from crewlane.files.links import build_file_response
 from crewlane.files.models import FileAsset
 from crewlane.workspaces.models import Membership
+
+_CHANNEL_MESSAGES = MESSAGE_ROWS.where(
+    Message.workspace_id == bindparam("workspace_id"), Message.channel_id == bindparam("channel_id")
+)
+_TOP_LEVEL_MESSAGES = _CHANNEL_MESSAGES.where(col(Message.thread_id).is_(None))
 
 
 async def list_messages(
@@ -32,14 +38,10 @@ async def list_messages(
     if after_number is not None and page.cursor is not None:
         raise ProtocolError(f"afterNumber={after_number} cannot be combined with cursor")
     await get_conversation(session, membership=membership, channel_id=channel_id)
+    statement = _TOP_LEVEL_MESSAGES
     if thread_id is not None:
         await get_message(session, membership=membership, message_id=thread_id)
-
-    statement = MESSAGE_ROWS.where(
-        Message.workspace_id == membership.workspace_id,
-        Message.channel_id == channel_id,
-        Message.thread_id == thread_id,
-    )
+        statement = _CHANNEL_MESSAGES.where(Message.thread_id == thread_id)
     if after_number is not None:
         statement = statement.where(Message.number > after_number)
     rows: RowPage[Any] = await fetch_page(
@@ -48,6 +50,7 @@ async def list_messages(
         page=page,
         order_by=[col(Message.number)],
         is_descending=after_number is None,
+        parameters={"workspace_id": membership.workspace_id, "channel_id": channel_id},
     )
     views = await build_message_views(
         session, workspace_id=membership.workspace_id, rows=rows.items

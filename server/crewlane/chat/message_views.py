@@ -14,6 +14,7 @@ from sqlmodel.sql.expression import Select
 from crewlane.chat.models import Message, MessageAttachment, Reaction
 from crewlane.chat.schemas import MessageResponse
 from crewlane.core.columns import get_response_columns
+from crewlane.core.rows import convert_rows_to_dicts
 from crewlane.core.settings import Settings
 from crewlane.files.links import build_file_response
 from crewlane.files.models import FileAsset
@@ -58,7 +59,8 @@ async def build_message_views(
 ) -> list[MessageView]:
     """Add the files to `rows`, which come from `MESSAGE_ROWS`."""
     files_by_message_id: dict[UUID, list[FileAsset]] = defaultdict(list)
-    if message_ids := [row.id for row in rows if row.attachment_count]:
+    records = convert_rows_to_dicts(rows)
+    if message_ids := [record["id"] for record in records if record["attachment_count"]]:
         statement = (
             select(MessageAttachment.message_id, FileAsset)
             .join(FileAsset)
@@ -71,8 +73,8 @@ async def build_message_views(
         for message_id, file in await session.exec(statement):
             files_by_message_id[message_id].append(file)
     return [
-        MessageView(MessageResponse.model_validate(row._asdict()), files_by_message_id[row.id])
-        for row in rows
+        MessageView(MessageResponse.model_validate(record), files_by_message_id[record["id"]])
+        for record in records
     ]
 
 

@@ -81,7 +81,17 @@ async def notify_direct_recipients(
     )
 
 
-async def update_quoted_text(session: AsyncSession, *, message: Message) -> None:
+async def revise_notifications(
+    session: AsyncSession, *, message: Message, mentioned_ids: Collection[UUID]
+) -> None:
+    """Bring the inbox entries of `message` into line with its edited text."""
+    await delete_notifications(
+        session,
+        col(Notification.record_id) == message.id,
+        col(Notification.kind) == NotificationKind.MENTION,
+        col(Notification.recipient_id).not_in(mentioned_ids),
+        workspace_id=message.workspace_id,
+    )
     await session.exec(
         update(Notification)
         .where(

@@ -90,7 +90,7 @@ async def test_edit_replaces_the_quoted_text(admin, member, channel):
     assert [body for _, body in await list_inbox(member)] == ["right"]
 
 
-async def test_edit_that_removes_a_mention_clears_the_badge(admin, member, channel):
+async def test_edit_that_removes_a_mention_withdraws_it(admin, member, channel):
     read_json(
         await edit_message(
             admin, await send_message(admin, channel, format_mention(member)), "Never mind"
@@ -98,3 +98,4 @@ async def test_edit_that_removes_a_mention_clears_the_badge(admin, member, chann
     )
 
     assert (await get_channel(member, channel))["mentionCount"] == 0
+    assert await list_inbox(member) == []

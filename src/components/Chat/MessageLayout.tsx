@@ -43,7 +43,7 @@ export default function MessageLayout({
               {authorId ? author?.displayName : SYSTEM_AUTHOR_NAME}
             </AppText>
             {typeof status === 'string' ? (
-              <AppText variant="caption" color="textMuted">
+              <AppText variant="caption" color="textMuted" style={styles.time}>
                 {status}
               </AppText>
             ) : (
@@ -60,5 +60,6 @@ export default function MessageLayout({
 const styles = StyleSheet.create({
   message: { flexDirection: 'row', gap: spacing.md },
   gutter: { width: AVATAR_SIZE, paddingTop: spacing.xxs },
+  time: { flexShrink: 0 },
   systemAvatar: { height: AVATAR_SIZE, borderRadius: radius.lg, backgroundColor: colors.surface },
 });

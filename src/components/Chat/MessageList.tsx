@@ -9,7 +9,7 @@ import { layout, radius, spacing } from '../../config/theme';
 import type { HistoryQuery } from '../../hooks/Chat/useMessages';
 import type { MessageHandlers } from '../../types/chat';
 import { formatRelativeDay } from '../../utils/dates';
-import type { MessageListRow } from '../../utils/messageRows';
+import { findAnchorIndex, findUnreadIndex, type MessageListRow } from '../../utils/messageRows';
 import { formatCount } from '../../utils/text';
 import Button from '../Common/Button';
 
@@ -40,7 +40,7 @@ export default function MessageList({
   onJumpToLatest,
 }: MessageListProps): ReactNode {
   const [initialIndex] = useState(() =>
-    rows.findIndex((row) => (opensAtUnread ? row.type === 'unread' : row.key === anchorId)),
+    opensAtUnread ? findUnreadIndex(rows) : findAnchorIndex(rows, anchorId),
   );
   const [isAtBottom, setIsAtBottom] = useState<boolean>();
   const { hasNextPage: hasOlder, hasPreviousPage: hasNewer } = history;
@@ -63,12 +63,12 @@ export default function MessageList({
     layoutMeasurement,
   }: NativeScrollEvent): void {
     const distanceToBottom = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsAtBottom(distanceToBottom <= layoutMeasurement.height * BOTTOM_THRESHOLD);
+    setIsAtBottom(!hasNewer && distanceToBottom <= layoutMeasurement.height * BOTTOM_THRESHOLD);
   }
 
-  // The keyboard and a growing composer shorten the list from below.
+  // The keyboard and a growing composer shorten the list, and a card that loads lengthens its rows.
   function keepNewestVisible(): void {
-    if ((isAtBottom ?? initialIndex < 0) && !hasNewer) {
+    if (isAtBottom ?? initialIndex === undefined) {
       listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     }
   }
@@ -113,7 +113,7 @@ export default function MessageList({
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={({ item }) => renderRow(item)}
-        initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
+        initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : BOTTOM_THRESHOLD,
@@ -121,6 +121,7 @@ export default function MessageList({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        onContentSizeChange={keepNewestVisible}
         onStartReached={loadOlder}
         onStartReachedThreshold={0.5}
         onEndReached={loadNewer}

@@ -9,7 +9,7 @@ import ReactionBar from './ReactionBar';
 import { messageStyles } from './styles/messageStyles';
 import ThreadLink from './ThreadLink';
 import type { MessageResponse } from '../../api/generated';
-import { colors, motion } from '../../config/theme';
+import { colors, motion, spacing } from '../../config/theme';
 import type { MessageHandlers } from '../../types/chat';
 import { formatTime } from '../../utils/dates';
 import { mayContainTicketKey } from '../../utils/ticketKeys';
@@ -46,7 +46,8 @@ function MessageRow({
       style={({ pressed }) => [
         messageStyles.row,
         hasHeader && messageStyles.firstRowOfGroup,
-        ((pressed && !isDeleted) || isHighlighted) && styles.highlighted,
+        isHighlighted && styles.highlighted,
+        pressed && !isDeleted && styles.pressed,
       ]}
     >
       <MessageLayout
@@ -102,6 +103,7 @@ function MessageRow({
 export default memo(MessageRow);
 
 const styles = StyleSheet.create({
-  highlighted: { backgroundColor: colors.surfaceLow },
+  highlighted: { paddingBottom: spacing.md, backgroundColor: colors.accentSubtle },
+  pressed: { backgroundColor: colors.surfaceLow },
   deletedText: { fontStyle: 'italic' },
 });

@@ -4,7 +4,7 @@ import { getDraftKey, loadDraft, saveDraft } from '../../services/draftStorage';
 import type { ConversationKey, Draft } from '../../types/chat';
 import { useCurrentUser, useWorkspace } from '../Common/useSession';
 
-export const EMPTY_DRAFT: Draft = { text: '', mentionedUserIds: [] };
+const EMPTY_DRAFT: Draft = { text: '', mentionedUserIds: [] };
 
 /** The unsent text of a conversation. If storage fails, the text still stays on screen. */
 export function useDraft({

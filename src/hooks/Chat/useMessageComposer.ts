@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { EMPTY_DRAFT, useDraft } from './useDraft';
+import { useDraft } from './useDraft';
 import { useSendTyping } from './useTyping';
 import { createMessageBodyAttachmentIdsMax } from '../../api/generated/requestSchemas';
 import { checkFileSize } from '../../api/transfers';
@@ -29,10 +29,12 @@ export function useMessageComposer(
   const sendTyping = useSendTyping(conversation);
   const [draft, setDraft] = useDraft(conversation);
   const [files, setFiles] = useState<LocalFile[]>([]);
-  const isEnqueueing = useRef(false);
+  // The latest draft while a message is being stored, which can take a moment with large files.
+  const draftDuringSend = useRef<Draft | null>(null);
 
   function changeDraft(changedDraft: Draft): void {
     setDraft(changedDraft);
+    draftDuringSend.current &&= changedDraft;
     if (changedDraft.text !== '') {
       sendTyping();
     }
@@ -56,21 +58,24 @@ export function useMessageComposer(
     setFiles(allFiles.slice(0, createMessageBodyAttachmentIdsMax));
   }
 
-  /** Clears the composer only once the outbox has stored the message. */
+  /** Removes the message from the composer only once the outbox has stored it. */
   async function sendMessage(body: string): Promise<void> {
-    if (isEnqueueing.current) {
+    if (draftDuringSend.current) {
       return;
     }
-    isEnqueueing.current = true;
+    draftDuringSend.current = draft;
     try {
       await enqueueMessage(fileSystem, conversation, body, files);
-      setDraft(EMPTY_DRAFT);
-      setFiles([]);
+      setDraft({
+        text: draftDuringSend.current.text.replace(draft.text, ''),
+        mentionedUserIds: [],
+      });
+      setFiles((currentFiles) => currentFiles.filter((file) => !files.includes(file)));
       onQueued();
     } catch (error) {
       showError(error);
     } finally {
-      isEnqueueing.current = false;
+      draftDuringSend.current = null;
     }
   }
 

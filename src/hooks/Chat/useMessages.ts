@@ -9,6 +9,7 @@ import { useMemo, useState } from 'react';
 import { useMarkRead } from './useMarkRead';
 import type { ChannelResponse, MessageResponse } from '../../api/generated';
 import { createHistoryQuery, createMessageQuery } from '../../sync/chat/queries';
+import type { PendingMessage } from '../../types/chat';
 import { buildMessageRows, type MessageListRow } from '../../utils/messageRows';
 import { useOutboxEntries } from '../Common/useOutbox';
 import { useCurrentUser } from '../Common/useSession';
@@ -51,12 +52,28 @@ export function useMessageRows(
         messages: messages ?? [],
         pendingMessages: hasNewer
           ? []
-          : outboxEntries.filter(({ payload }) => payload.threadId === threadId),
+          : outboxEntries.filter((entry) => isShownIn(entry, threadId)),
         userId,
         lastReadNumber,
+        anchorNumber,
         threadRoot: hasOlder ? undefined : threadRoot,
       }),
-    [messages, hasNewer, hasOlder, outboxEntries, threadId, userId, lastReadNumber, threadRoot],
+    [
+      messages,
+      hasNewer,
+      hasOlder,
+      outboxEntries,
+      threadId,
+      userId,
+      lastReadNumber,
+      anchorNumber,
+      threadRoot,
+    ],
   );
   return { history, rows };
+}
+
+/** A refused reply also shows in the channel, where the user is sure to see it. */
+function isShownIn({ payload, failureMessage }: PendingMessage, threadId: string | null): boolean {
+  return payload.threadId === threadId || (threadId === null && failureMessage !== null);
 }

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import ChannelRow from '../../components/Chat/ChannelRow';
 import ChatIllustration from '../../components/Chat/ChatIllustration';
 import { CHAT_OFFLINE_MESSAGE } from '../../components/Chat/Conversation';
+import PendingMessageRow from '../../components/Chat/PendingMessageRow';
 import ReportsButton from '../../components/Chat/ReportsButton';
 import ActionSheet from '../../components/Common/ActionSheet';
 import EmptyState from '../../components/Common/EmptyState';
@@ -15,6 +16,7 @@ import LiveHuddleRow from '../../components/Huddles/LiveHuddleRow';
 import { useChannels } from '../../hooks/Chat/useChannels';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
+import { useOutboxEntries } from '../../hooks/Common/useOutbox';
 import { useHasPermission } from '../../hooks/Common/useSession';
 import { useLiveHuddles } from '../../hooks/Huddles/useLiveHuddles';
 import { buildChannelRows, type ChannelListRow } from '../../utils/channels';
@@ -24,10 +26,11 @@ export default function ChannelListScreen(): ReactNode {
   const isAdmin = useHasPermission('administer_workspace');
   const channels = useChannels();
   const huddles = useLiveHuddles();
+  const pendingMessages = useOutboxEntries(['message.create']);
   const createSheet = useDisclosure();
   const rows = useMemo(
-    () => buildChannelRows(channels.data ?? [], huddles ?? []),
-    [channels.data, huddles],
+    () => buildChannelRows(channels.data ?? [], huddles ?? [], pendingMessages),
+    [channels.data, huddles, pendingMessages],
   );
   const openChannelForm = (): void => navigation.navigate('ChannelForm');
   const openNewConversation = (): void => navigation.navigate('NewConversation');
@@ -86,6 +89,8 @@ function renderRow({ item: row }: { item: ChannelListRow }): ReactElement {
       return <SectionHeader title={row.title} detail={row.detail} />;
     case 'huddle':
       return <LiveHuddleRow channel={row.channel} huddle={row.huddle} />;
+    case 'unsent':
+      return <PendingMessageRow key={row.key} entry={row.entry} />;
     case 'channel':
       return <ChannelRow channel={row.channel} />;
   }

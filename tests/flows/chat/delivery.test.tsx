@@ -177,6 +177,29 @@ test('a refused message stays as failed until it is retried', async () => {
   await waitForBodies(admin, channel, ['Too late']);
 });
 
+test('a message queued for a channel that the user then loses stays in the channel list', async () => {
+  const { admin, channel, phone } = await launchInChannel();
+  phone.setAirplaneMode(true);
+  await sendText('Worth keeping');
+  await pressControl('Back');
+  await admin.callApi('PATCH', `/channels/${channel.id}`, { isPrivate: true });
+
+  phone.setAirplaneMode(false);
+
+  await screen.findByText('Not sent');
+  expect(screen.getByText('Worth keeping')).toBeOnTheScreen();
+});
+
+test('text typed while a message is being stored stays in the composer', async () => {
+  await launchInChannel();
+  await fillField(COMPOSER_LABEL, 'First.');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+  fireEvent.changeText(screen.getByLabelText(COMPOSER_LABEL), 'First.Second');
+
+  expect(await screen.findByDisplayValue('Second')).toBeOnTheScreen();
+});
+
 test.each(['socket', 'polling'])(
   'changes made while the app was closed appear, with %s',
   async (mode) => {
