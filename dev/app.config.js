@@ -1,4 +1,13 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
 const { version } = require('../package.json');
+
+// Expo looks for .env in dev/, and the project's is at the root.
+const envFilePath = path.join(__dirname, '..', '.env');
+if (existsSync(envFilePath)) {
+  process.loadEnvFile(envFilePath);
+}
 
 // The native settings come from the development build, which uses the root configuration.
 module.exports = {

@@ -1,21 +1,26 @@
 from contextlib import aclosing
 from dataclasses import replace
-from importlib import import_module
-from importlib.util import find_spec
 
-from sqlmodel import delete, select
+from sqlmodel import delete, select, update
 
 from crewlane.accounts.models import User
 from crewlane.core.discovery import import_domain_modules
 from crewlane.core.settings import Settings
 from crewlane.mail.models import OutgoingMail
+from crewlane.notifications.models import Notification
 from crewlane.runtime import Runtime
 from dev.app import create_dev_services
+from dev.demo.board import seed_board
+from dev.demo.chat import seed_chat
 from dev.demo.company import create_demo_company
+from dev.demo.documents import seed_documents
+from dev.demo.inventory import seed_inventory
+from dev.demo.meetings import seed_meetings
+from dev.demo.sales import seed_sales
 from dev.fakes import InMemoryTaskQueue
 
 # A later area can refer to the records of an earlier one.
-AREAS = ["inventory", "board", "sales", "documents", "chat", "meetings"]
+SEED_FUNCTIONS = [seed_inventory, seed_board, seed_sales, seed_documents, seed_chat, seed_meetings]
 
 
 async def seed_if_empty(settings: Settings) -> None:
@@ -26,8 +31,9 @@ async def seed_if_empty(settings: Settings) -> None:
             if (await session.exec(select(User.id).limit(1))).first() is not None:
                 return
         company = await create_demo_company(runtime)
-        for area in AREAS:
-            if find_spec(f"dev.demo.{area}"):
-                await getattr(import_module(f"dev.demo.{area}"), f"seed_{area}")(company)
+        for seed_area in SEED_FUNCTIONS:
+            await seed_area(company)
+        # The worker would otherwise mail the company's whole history.
         async with runtime.begin_unscoped_transaction() as session:
             await session.exec(delete(OutgoingMail))
+            await session.exec(update(Notification).values(mail_due_at=None))
