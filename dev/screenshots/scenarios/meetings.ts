@@ -32,7 +32,7 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Start time');
     await phone.page.getByLabel('Pick a time').fill('13:30');
     await phone.pressControl('Done');
-    await phone.page.getByText('already booked').scrollIntoViewIfNeeded();
+    await phone.page.getByText('Another meeting overlaps').scrollIntoViewIfNeeded();
     await phone.captureScreen('form-conflict');
   },
 
@@ -54,7 +54,7 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Schedule meeting');
     await phone.pressControl('More actions');
     await phone.pressControl('Cancel meeting');
-    await phone.pressControl('Cancel it');
+    await phone.pressControl('Call it off');
     await phone.captureScreen('cancelled');
     await phone.pressControl('Back');
     await phone.captureScreen('list-cancelled');

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, true
-from sqlmodel import SQLModel, func, insert
+from sqlmodel import SQLModel, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -18,6 +18,7 @@ from crewlane.core.models import WorkspaceRecord
 from crewlane.core.permissions import Permission
 from crewlane.core.schemas import Text
 from crewlane.events.models import EventType
+from crewlane.imports.bulk_insert import insert_rows
 from crewlane.imports.cells import CellParser, normalize_label
 from crewlane.imports.schemas import ColumnFormat
 from crewlane.workspaces.models import Membership
@@ -44,7 +45,7 @@ class ListContext:
 
     async def insert_rows(self, table: type[SQLModel], rows: Iterable[RecordValues]) -> None:
         if values := [{**row, "workspace_id": self.workspace_id} for row in rows]:
-            await (await self.session.connection()).execute(insert(table), values)
+            await insert_rows(self.session, table, values)
 
     def build_local_date(self, instant: Any) -> ColumnElement[date]:
         return func.date(func.timezone(self.time_zone, instant))

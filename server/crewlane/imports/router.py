@@ -9,6 +9,7 @@ from crewlane.http.dependencies import CurrentMembership, CurrentRuntime, Worksp
 from crewlane.imports import service
 from crewlane.imports.access import get_own_import
 from crewlane.imports.schemas import ImportRecordType, ImportResponse, ImportSettings
+from crewlane.rate_limits.service import count_attempt
 
 router = APIRouter(tags=["imports"])
 
@@ -24,6 +25,7 @@ async def create_import(
     project_id: Annotated[UUID | None, Form(alias="projectId")] = None,
 ) -> ImportResponse:
     """Store the file and return its preview. Nothing is imported until the commit."""
+    await count_attempt(runtime, service.UPLOAD_LIMIT, subject=membership.user_id)
     job = await service.create_import(
         session,
         membership=membership,

@@ -1,5 +1,6 @@
 import asyncio
 from collections import Counter
+from datetime import timedelta
 from typing import Any, BinaryIO
 from uuid import UUID
 
@@ -30,7 +31,10 @@ from crewlane.imports.schemas import (
 )
 from crewlane.imports.sheets import Sheet, read_sheet
 from crewlane.integrations.file_storage import FileStorage
+from crewlane.rate_limits.service import AttemptLimit
 from crewlane.workspaces.models import Membership
+
+UPLOAD_LIMIT = AttemptLimit("import_upload", max_attempts=120, window=timedelta(minutes=10))
 
 
 def build_import_response(job: ImportJob) -> ImportResponse:

@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import PendingLabel from './PendingLabel';
 import { layout, spacing } from '../../config/theme';
 import { type CommentData, useDeleteComment } from '../../hooks/Board/useComments';
-import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useMember } from '../../hooks/Common/useMembers';
 import { useCurrentUser } from '../../hooks/Common/useSession';
 import { formatTimestamp } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import AppText from '../Common/AppText';
-import ConfirmDialog from '../Common/ConfirmDialog';
+import ConfirmingMenuButton, { createDeleteAction } from '../Common/ConfirmingMenuButton';
 import MemberAvatar from '../Common/MemberAvatar';
-import MenuButton from '../Common/MenuButton';
 
 interface CommentRowProps {
   comment: CommentData;
@@ -22,7 +20,7 @@ interface CommentRowProps {
 export default function CommentRow({ comment, onEdit }: CommentRowProps): ReactNode {
   const author = useMember(comment.authorId);
   const isOwn = useCurrentUser().id === comment.authorId;
-  const deleteDialog = useDisclosure();
+
   const deleteComment = useDeleteComment();
   return (
     <View style={styles.row}>
@@ -46,29 +44,15 @@ export default function CommentRow({ comment, onEdit }: CommentRowProps): ReactN
       </View>
       {onEdit && isOwn && !comment.isPending && (
         <View style={styles.menu}>
-          <MenuButton
+          <ConfirmingMenuButton
             label="Comment actions"
             actions={[
               { label: 'Edit comment', icon: 'pencil-outline', onPress: () => onEdit(comment) },
-              {
-                label: 'Delete comment',
-                icon: 'trash-can-outline',
-                isDestructive: true,
-                onPress: deleteDialog.open,
-              },
+              createDeleteAction('comment', () => deleteComment.mutate(comment.id)),
             ]}
           />
         </View>
       )}
-      <ConfirmDialog
-        isOpen={deleteDialog.isOpen}
-        title="Delete this comment?"
-        message="It’s removed for everyone."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={() => deleteComment.mutate(comment.id)}
-        onClose={deleteDialog.close}
-      />
     </View>
   );
 }

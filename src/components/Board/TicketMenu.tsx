@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useDeleteTicket } from '../../hooks/Board/useTicket';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
-import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { copyText } from '../../services/feedback';
 import type { TicketData } from '../../types/board';
-import ConfirmDialog from '../Common/ConfirmDialog';
-import MenuButton from '../Common/MenuButton';
+import ConfirmingMenuButton, { createDeleteAction } from '../Common/ConfirmingMenuButton';
 
 interface TicketMenuProps {
   ticket: TicketData;
@@ -16,40 +14,28 @@ interface TicketMenuProps {
 
 export default function TicketMenu({ ticket, ticketKey, canEdit }: TicketMenuProps): ReactNode {
   const navigation = useAppNavigation();
-  const deleteDialog = useDisclosure();
   const deleteTicket = useDeleteTicket(ticket);
   const isOnServer = ticket.number !== null;
   return (
-    <>
-      <MenuButton
-        actions={[
-          isOnServer && {
-            label: 'Activity history',
-            icon: 'history',
-            onPress: () => navigation.navigate('TicketActivity', { ticketId: ticket.id }),
-          },
-          isOnServer && {
-            label: `Copy ${ticketKey}`,
-            icon: 'content-copy',
-            onPress: () => copyText(ticketKey, `${ticketKey} copied`),
-          },
-          canEdit && {
-            label: 'Delete ticket',
-            icon: 'trash-can-outline',
-            isDestructive: true,
-            onPress: deleteDialog.open,
-          },
-        ]}
-      />
-      <ConfirmDialog
-        isOpen={deleteDialog.isOpen}
-        title="Delete this ticket?"
-        message="Its comments and attachments are deleted too. This can’t be undone."
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={deleteTicket.mutate}
-        onClose={deleteDialog.close}
-      />
-    </>
+    <ConfirmingMenuButton
+      actions={[
+        isOnServer && {
+          label: 'Activity history',
+          icon: 'history',
+          onPress: () => navigation.navigate('TicketActivity', { ticketId: ticket.id }),
+        },
+        isOnServer && {
+          label: `Copy ${ticketKey}`,
+          icon: 'content-copy',
+          onPress: () => copyText(ticketKey, `${ticketKey} copied`),
+        },
+        canEdit &&
+          createDeleteAction(
+            'ticket',
+            deleteTicket.mutate,
+            'Its comments and attachments are deleted too. This can’t be undone.',
+          ),
+      ]}
+    />
   );
 }

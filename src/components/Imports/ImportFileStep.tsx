@@ -6,6 +6,7 @@ import { layout } from '../../config/theme';
 import type { ImportFlow } from '../../hooks/Imports/useImport';
 import AppText from '../Common/AppText';
 import Card from '../Common/Card';
+import FieldError from '../Common/FieldError';
 import FileIcon from '../Common/FileIcon';
 import IconButton from '../Common/IconButton';
 import ListRow from '../Common/ListRow';
@@ -30,7 +31,7 @@ interface ImportFileStepProps {
 
 export default function ImportFileStep({
   recordType,
-  flow: { upload, chooseFile },
+  flow: { upload, uploadError, chooseFile },
 }: ImportFileStepProps): ReactNode {
   return (
     <ScrollContent>
@@ -57,6 +58,7 @@ export default function ImportFileStep({
           onPress={chooseFile}
         />
       )}
+      <FieldError message={uploadError?.message} />
       <RowGroup title="How it works">
         <ListRow
           icon="table"

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import CategoryForm from './CategoryForm';
-import type { InventoryCategoryResponse } from '../../api/generated';
+import CategorySheet from './CategorySheet';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useCategories } from '../../hooks/Inventory/useCategories';
 import type { ItemForm } from '../../hooks/Inventory/useInventoryForms';
-import BottomSheet from '../Common/BottomSheet';
 import ListRow from '../Common/ListRow';
 import OptionSheet from '../Common/OptionSheet';
 import PickerField from '../Common/PickerField';
@@ -24,11 +22,6 @@ export default function CategoryField({ form }: CategoryFieldProps): ReactNode {
   function handleCreate(): void {
     listSheet.close();
     formSheet.open();
-  }
-
-  function handleSaved({ id }: InventoryCategoryResponse): void {
-    formSheet.close();
-    field.onChange(id);
   }
 
   return (
@@ -49,9 +42,7 @@ export default function CategoryField({ form }: CategoryFieldProps): ReactNode {
       >
         <ListRow title="New category" icon="plus" color="accentText" onPress={handleCreate} />
       </OptionSheet>
-      <BottomSheet isOpen={formSheet.isOpen} onClose={formSheet.close} title="New category">
-        <CategoryForm onSaved={handleSaved} />
-      </BottomSheet>
+      {formSheet.isOpen && <CategorySheet onSaved={field.onChange} onClose={formSheet.close} />}
     </>
   );
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { ActionItemResponse } from '../../api/generated';
 import { layout, spacing } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
-import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useMember } from '../../hooks/Common/useMembers';
 import {
   useConvertActionItem,
@@ -16,9 +15,8 @@ import { TICKET_STATUS_LABELS } from '../../utils/tickets';
 import StatusIcon from '../Board/StatusIcon';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
-import ConfirmDialog from '../Common/ConfirmDialog';
+import ConfirmingMenuButton, { createDeleteAction } from '../Common/ConfirmingMenuButton';
 import Icon from '../Common/Icon';
-import MenuButton from '../Common/MenuButton';
 import PressableRow, { type PressableRowProps } from '../Common/PressableRow';
 
 interface ActionItemRowProps {
@@ -41,7 +39,7 @@ export default function ActionItemRow({
   const setDone = useSetActionItemDone(item.id);
   const deleteItem = useDeleteActionItem(item.id);
   const convertItem = useConvertActionItem(item.id);
-  const deleteDialog = useDisclosure();
+
   const isDone = ticket ? ticket.status === 'done' : item.isDone;
   const rowProps: PressableRowProps = ticket
     ? {
@@ -85,7 +83,7 @@ export default function ActionItemRow({
           onPress={() => convertItem.mutate(projectId)}
         />
       )}
-      <MenuButton
+      <ConfirmingMenuButton
         label={`Actions for ${title}`}
         title={title}
         actions={[
@@ -95,24 +93,13 @@ export default function ActionItemRow({
               icon: 'pencil-outline',
               onPress: () => navigation.navigate('ActionItemForm', { meetingId, item }),
             },
-          canEdit && {
-            label: 'Delete action item',
-            icon: 'trash-can-outline',
-            isDestructive: true,
-            onPress: deleteDialog.open,
-          },
+          canEdit &&
+            createDeleteAction(
+              'action item',
+              deleteItem.mutate,
+              ticket ? `${ticket.key} stays on the board.` : undefined,
+            ),
         ]}
-      />
-      <ConfirmDialog
-        isOpen={deleteDialog.isOpen}
-        title="Delete this action item?"
-        message={
-          ticket ? `${ticket.key} stays on the board.` : 'It’s removed from the meeting’s record.'
-        }
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={deleteItem.mutate}
-        onClose={deleteDialog.close}
       />
     </View>
   );

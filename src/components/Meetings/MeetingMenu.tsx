@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 
 import type { MeetingResponse } from '../../api/generated';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
-import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useCancelMeeting, useCanEditMeeting } from '../../hooks/Meetings/useMeetings';
-import ConfirmDialog from '../Common/ConfirmDialog';
+import ConfirmingMenuButton from '../Common/ConfirmingMenuButton';
 import IconButton from '../Common/IconButton';
-import MenuButton from '../Common/MenuButton';
+
+const CANCEL_CONFIRMATION = {
+  title: 'Call this meeting off?',
+  message: 'The invitees are told. This can’t be undone.',
+  confirmLabel: 'Call it off',
+};
 
 interface MeetingMenuProps {
   meeting: MeetingResponse;
@@ -16,8 +20,6 @@ export default function MeetingMenu({ meeting }: MeetingMenuProps): ReactNode {
   const navigation = useAppNavigation();
   const canEdit = useCanEditMeeting(meeting);
   const cancelMeeting = useCancelMeeting(meeting.id);
-  const cancelDialog = useDisclosure();
-
   return (
     <>
       {canEdit && (
@@ -27,26 +29,16 @@ export default function MeetingMenu({ meeting }: MeetingMenuProps): ReactNode {
           onPress={() => navigation.navigate('MeetingForm', { meeting })}
         />
       )}
-      <MenuButton
+      <ConfirmingMenuButton
         actions={[
           canEdit && {
             label: 'Cancel meeting',
             icon: 'calendar-remove',
             isDestructive: true,
-            onPress: cancelDialog.open,
+            confirmation: CANCEL_CONFIRMATION,
+            onPress: cancelMeeting.mutate,
           },
         ]}
-      />
-
-      <ConfirmDialog
-        isOpen={cancelDialog.isOpen}
-        title="Cancel this meeting?"
-        message="The invitees are told. This can’t be undone."
-        cancelLabel="Keep it"
-        confirmLabel="Cancel it"
-        isDestructive
-        onConfirm={cancelMeeting.mutate}
-        onClose={cancelDialog.close}
       />
     </>
   );

@@ -10,6 +10,7 @@ import {
 } from '../../api/generated';
 import { uploadLocalFile } from '../../api/transfers';
 import type { ImportRoutes } from '../../types/routes/imports';
+import { UserFacingError } from '../../utils/errors';
 import { useApiMutation } from '../Common/useApiMutation';
 import { useServices } from '../Common/useServices';
 import { useShowError } from '../Common/useShowError';
@@ -18,6 +19,7 @@ export interface ImportFlow {
   /** Undefined until a file is uploaded. */
   job: ImportResponse | undefined;
   upload: { fileName: string; sentFraction: number; cancel: () => void } | null;
+  uploadError: Error | null;
   isSaving: boolean;
   chooseFile: () => void;
   discardFile: () => void;
@@ -31,6 +33,7 @@ export function useImport({ recordType, projectId }: ImportRoutes['Import']): Im
   const showError = useShowError();
   const [importId, setImportId] = useState('');
   const [upload, setUpload] = useState<ImportFlow['upload']>(null);
+  const [uploadError, setUploadError] = useState<Error | null>(null);
   // Not keyed by `importId`, so that the query has its `meta` before it gets the upload's result.
   const queryKey = ['import', useId()];
   const { data } = useQuery({
@@ -61,6 +64,7 @@ export function useImport({ recordType, projectId }: ImportRoutes['Import']): Im
     try {
       const [file] = await filePicker.pickDocuments({ allowsMultiple: false });
       if (file) {
+        setUploadError(null);
         setUpload({ fileName: file.name, sentFraction: 0, cancel: () => controller.abort() });
         showJob(
           await uploadLocalFile<ImportResponse>(fileSystem, file, {
@@ -73,7 +77,9 @@ export function useImport({ recordType, projectId }: ImportRoutes['Import']): Im
         );
       }
     } catch (error) {
-      if (!controller.signal.aborted) {
+      if (error instanceof UserFacingError) {
+        setUploadError(error);
+      } else if (!controller.signal.aborted) {
         showError(error);
       }
     } finally {
@@ -84,6 +90,7 @@ export function useImport({ recordType, projectId }: ImportRoutes['Import']): Im
   return {
     job: importId ? data : undefined,
     upload,
+    uploadError,
     isSaving: update.isPending || commit.isPending,
     chooseFile,
     discardFile: () => setImportId(''),

@@ -10,8 +10,8 @@ import {
 } from '../../api/generated';
 import { createInventoryCategoryBody } from '../../api/generated/requestSchemas';
 import { fetchAllPages } from '../../api/pagination';
-import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
+import type { PromptSubmission } from '../Common/usePromptForm';
 
 export function useCategories(): UseQueryResult<InventoryCategoryTotals[]> {
   return useQuery({
@@ -21,18 +21,20 @@ export function useCategories(): UseQueryResult<InventoryCategoryTotals[]> {
   });
 }
 
-export function useCategoryForm(
+export function createCategorySubmission(
   category: InventoryCategoryResponse | undefined,
-  onSaved: (category: InventoryCategoryResponse) => void,
-): SchemaForm<typeof createInventoryCategoryBody> {
-  return useApiForm({
-    schema: createInventoryCategoryBody,
-    defaultValues: { name: category?.name ?? '' },
-    mutationFn: (values) =>
-      category ? renameInventoryCategory(category.id, values) : createInventoryCategory(values),
+  onSaved?: (categoryId: string) => void,
+): PromptSubmission {
+  return {
+    schema: createInventoryCategoryBody.shape.name,
+    async mutationFn(name) {
+      const { id } = await (category
+        ? renameInventoryCategory(category.id, { name })
+        : createInventoryCategory({ name }));
+      onSaved?.(id);
+    },
     changes: ['inventory.changed'],
-    onSaved,
-  });
+  };
 }
 
 export function useDeleteCategory(): ApiMutation<string, void> {

@@ -5,19 +5,23 @@ import { boardStyles } from './styles/boardStyles';
 import ArchivedProjectBanner from '../../components/Board/ArchivedProjectBanner';
 import CycleList from '../../components/Board/CycleList';
 import ModuleList from '../../components/Board/ModuleList';
-import ConfirmDialog from '../../components/Common/ConfirmDialog';
-import MenuButton from '../../components/Common/MenuButton';
+import ConfirmingMenuButton from '../../components/Common/ConfirmingMenuButton';
 import Screen from '../../components/Common/Screen';
 import SegmentedControl from '../../components/Common/SegmentedControl';
 import StackHeader from '../../components/Common/StackHeader';
 import { useCanPlan, useProject, useSetProjectArchived } from '../../hooks/Board/useProjects';
-import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import type { ScreenProps } from '../../types/routes';
 
 const SEGMENTS = [
   { value: 'cycles', label: 'Cycles' },
   { value: 'modules', label: 'Modules' },
 ];
+
+const ARCHIVE_CONFIRMATION = {
+  title: 'Archive this project?',
+  message: 'Its tickets become read-only. You can restore it at any time.',
+  confirmLabel: 'Archive',
+};
 
 export default function ProjectSettingsScreen({
   route,
@@ -27,14 +31,14 @@ export default function ProjectSettingsScreen({
   const project = useProject(projectId);
   const canPlan = useCanPlan(project);
   const setArchived = useSetProjectArchived();
-  const archiveDialog = useDisclosure();
+
   const [segment, setSegment] = useState('cycles');
   return (
     <Screen
       header={
         <StackHeader title={project?.name ?? 'Project'} subtitle={project?.key}>
           {project && canPlan && (
-            <MenuButton
+            <ConfirmingMenuButton
               actions={[
                 {
                   label: 'Rename project',
@@ -45,7 +49,8 @@ export default function ProjectSettingsScreen({
                   label: 'Archive project',
                   icon: 'archive-outline',
                   isDestructive: true,
-                  onPress: archiveDialog.open,
+                  confirmation: ARCHIVE_CONFIRMATION,
+                  onPress: () => setArchived.mutate({ id: projectId, isArchived: true }),
                 },
               ]}
             />
@@ -62,15 +67,6 @@ export default function ProjectSettingsScreen({
       ) : (
         <ModuleList projectId={projectId} canPlan={canPlan} />
       )}
-      <ConfirmDialog
-        isOpen={archiveDialog.isOpen}
-        title="Archive this project?"
-        message="Its tickets become read-only. You can restore it at any time."
-        confirmLabel="Archive"
-        isDestructive
-        onConfirm={() => setArchived.mutate({ id: projectId, isArchived: true })}
-        onClose={archiveDialog.close}
-      />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import type { InventoryCategoryResponse } from '../../api/generated';
-import BottomSheet from '../../components/Common/BottomSheet';
 import ButtonRow from '../../components/Common/ButtonRow';
 import DeleteButton from '../../components/Common/DeleteButton';
 import EmptyState from '../../components/Common/EmptyState';
@@ -11,7 +10,7 @@ import ListIllustration from '../../components/Common/ListIllustration';
 import QueryList from '../../components/Common/QueryList';
 import Screen from '../../components/Common/Screen';
 import StackHeader from '../../components/Common/StackHeader';
-import CategoryForm from '../../components/Inventory/CategoryForm';
+import CategorySheet from '../../components/Inventory/CategorySheet';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useCategories, useDeleteCategory } from '../../hooks/Inventory/useCategories';
 import { formatCount, joinDetails } from '../../utils/text';
@@ -42,6 +41,7 @@ export default function InventoryCategoriesScreen(): ReactNode {
             )}
             leading={<IconTile icon="shape-outline" />}
             onPress={() => openForm(category)}
+            hasChevron
             button={
               category.itemCount + category.archivedCount === 0 && (
                 <DeleteButton
@@ -65,13 +65,7 @@ export default function InventoryCategoriesScreen(): ReactNode {
       {Boolean(query.data?.length) && (
         <FloatingActionButton label="New category" onPress={openForm} />
       )}
-      <BottomSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={editedCategory ? 'Rename category' : 'New category'}
-      >
-        <CategoryForm category={editedCategory} onSaved={sheet.close} />
-      </BottomSheet>
+      {sheet.isOpen && <CategorySheet category={editedCategory} onClose={sheet.close} />}
     </Screen>
   );
 }

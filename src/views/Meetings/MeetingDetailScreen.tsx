@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { isAccessError } from '../../api/errors';
-import DetailSkeleton from '../../components/Common/DetailSkeleton';
-import QueryBoundary from '../../components/Common/QueryBoundary';
-import Screen from '../../components/Common/Screen';
-import ScrollContent from '../../components/Common/ScrollContent';
-import StackHeader from '../../components/Common/StackHeader';
+import RecordScreen from '../../components/Common/RecordScreen';
 import MeetingActionBar from '../../components/Meetings/MeetingActionBar';
 import MeetingMenu from '../../components/Meetings/MeetingMenu';
 import MeetingRecord from '../../components/Meetings/MeetingRecord';
@@ -16,21 +11,14 @@ import type { ScreenProps } from '../../types/routes';
 export default function MeetingDetailScreen({ route }: ScreenProps<'MeetingDetail'>): ReactNode {
   const query = useMeeting(route.params.meetingId);
   const now = useCurrentTime();
-  const meeting = isAccessError(query.error) ? undefined : query.data;
   return (
-    <Screen
-      header={
-        <StackHeader title="Meeting">{meeting && <MeetingMenu meeting={meeting} />}</StackHeader>
-      }
-      footer={meeting && <MeetingActionBar meeting={meeting} now={now} />}
+    <RecordScreen
+      query={query}
+      title="Meeting"
+      renderActions={(meeting) => <MeetingMenu meeting={meeting} />}
+      renderFooter={(meeting) => <MeetingActionBar meeting={meeting} now={now} />}
     >
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
-        {(loadedMeeting) => (
-          <ScrollContent isPadded={false} onRefresh={query.refetch}>
-            <MeetingRecord meeting={loadedMeeting} now={now} />
-          </ScrollContent>
-        )}
-      </QueryBoundary>
-    </Screen>
+      {(meeting) => <MeetingRecord meeting={meeting} now={now} />}
+    </RecordScreen>
   );
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
 
 import * as ticketCardModule from '../../../src/components/Board/TicketCard';
 import {
@@ -12,7 +13,7 @@ import {
 import { createAdmin } from '../../support/api';
 import { createTestProject, findInColumn, launchBoard } from '../../support/board';
 import { dragCard, getCardPoint } from '../../support/kanban';
-
+import { launchApp } from '../../support/phone';
 
 async function openTicket(fields = {}) {
   const project = await createTestProject();
@@ -242,6 +243,27 @@ test('a file attached offline is uploaded on reconnect', async () => {
   await waitFor(async () =>
     expect((await fetchTicket()).attachments).toMatchObject([{ name: 'pairing.log' }]),
   );
+});
+
+test('a ticket made from a message links back to it', async () => {
+  const { admin } = await createTestProject();
+  const channel = await admin.callApi('POST', '/channels', {
+    name: 'product',
+    isPrivate: false,
+    memberIds: [],
+  });
+  await admin.callApi('POST', `/channels/${channel.id}/messages`, {
+    clientId: randomUUID(),
+    body: 'Pairing fails',
+  });
+  await launchApp(admin);
+  await pressControl(/product/);
+  fireEvent(await screen.findByText('Pairing fails'), 'longPress');
+
+  await pressControl(/^Create ticket from/);
+  await pressControl('Create ticket');
+
+  expect(await screen.findByText('View the original message')).toBeOnTheScreen();
 });
 
 test('a deleted ticket leaves the board', async () => {
