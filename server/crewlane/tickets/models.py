@@ -60,6 +60,7 @@ class Ticket(WorkspaceRecord, table=True):
         UniqueConstraint("workspace_id", "project_id", "number"),
         CheckConstraint("points BETWEEN 0 AND 21", name="points"),
         CheckConstraint("(status = 'done') = (completed_at IS NOT NULL)", name="completed_at"),
+        Index("ix_tickets_completed_at", "workspace_id", "completed_at"),
         _create_column_index("board"),
         _create_column_index("cycle", "cycle_id"),
         _create_column_index("module", "module_id"),

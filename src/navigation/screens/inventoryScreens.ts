@@ -2,12 +2,10 @@ import type { InventoryRoutes } from '../../types/routes/inventory';
 import InventoryCategoriesScreen from '../../views/Inventory/InventoryCategoriesScreen';
 import InventoryItemFormScreen from '../../views/Inventory/InventoryItemFormScreen';
 import InventoryItemScreen from '../../views/Inventory/InventoryItemScreen';
-import InventoryScreen from '../../views/Inventory/InventoryScreen';
 import StockMovementFormScreen from '../../views/Inventory/StockMovementFormScreen';
 import type { ScreenMap } from '../ScreenStack';
 
-export const inventoryScreens: ScreenMap<InventoryRoutes> = {
-  Inventory: { component: InventoryScreen },
+export const inventoryScreens: ScreenMap<Omit<InventoryRoutes, 'Inventory'>> = {
   InventoryItemDetail: { component: InventoryItemScreen },
   InventoryItemForm: { component: InventoryItemFormScreen, isForm: true },
   StockMovementForm: { component: StockMovementFormScreen, isForm: true },

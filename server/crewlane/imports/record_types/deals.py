@@ -1,9 +1,10 @@
 from collections.abc import Sequence
 from datetime import date
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, func
 from sqlmodel.sql.expression import Select
 
 from crewlane.billing.schemas import PartyName
@@ -24,7 +25,6 @@ from crewlane.imports.definitions import (
     RecordValues,
     select_fields,
 )
-from crewlane.imports.record_types.customers import insert_customers
 from crewlane.imports.record_types.shared_fields import COMPANY_ALIASES, OWNER_FIELD
 
 STAGES = [
@@ -120,16 +120,20 @@ async def insert_deals(context: ListContext, records: Sequence[RecordValues]) ->
 
 async def _get_or_create_customers(context: ListContext, names: Sequence[str]) -> dict[str, UUID]:
     names_by_key = {build_name_key(name): name for name in reversed(names)}
-    statement = select(Customer.name_key, Customer.id).where(
-        Customer.workspace_id == context.workspace_id,
-        col(Customer.name_key).in_(list(names_by_key)),
+    rows = [
+        {"workspace_id": context.workspace_id, "name": name, "name_key": key}
+        for key, name in names_by_key.items()
+    ]
+    # The update changes nothing. It makes RETURNING include the customers that exist.
+    statement = (
+        insert(Customer)
+        .on_conflict_do_update(
+            index_elements=["workspace_id", "name_key"], set_={"name": Customer.name}
+        )
+        .returning(col(Customer.name_key), col(Customer.id))
     )
-    existing_ids = dict((await context.session.exec(statement)).all())
-    new_ids = {key: uuid4() for key in names_by_key if key not in existing_ids}
-    await insert_customers(
-        context, [{"id": new_id, "name": names_by_key[key]} for key, new_id in new_ids.items()]
-    )
-    return existing_ids | new_ids
+    result = await (await context.session.connection()).execute(statement, rows)
+    return dict(result.tuples().all())
 
 
 DEFINITION = RecordDefinition(

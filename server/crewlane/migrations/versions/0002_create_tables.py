@@ -1748,6 +1748,9 @@ def upgrade() -> None:
         postgresql_include=["points"],
     )
     op.create_index(
+        "ix_tickets_completed_at", "tickets", ["workspace_id", "completed_at"], unique=False
+    )
+    op.create_index(
         "ix_tickets_cycle",
         "tickets",
         ["workspace_id", "cycle_id", "project_id", "status", "sort_key", "id"],
