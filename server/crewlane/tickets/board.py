@@ -1,12 +1,15 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, String, literal, true
-from sqlmodel import func, select
+from sqlalchemy import ARRAY, Executable, String, bindparam, literal, true
+from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from crewlane.core.columns import get_response_columns
 from crewlane.core.pagination import PageRequest, encode_cursor, fetch_page
+from crewlane.core.rows import convert_rows_to_dicts
 from crewlane.projects.access import get_project
 from crewlane.tickets.access import check_references
 from crewlane.tickets.models import Ticket, TicketStatus
@@ -21,7 +24,6 @@ from crewlane.workspaces.models import Membership
 
 BOARD_PAGE_SIZE = 20
 
-_SUMMARY_COLUMNS = get_response_columns(Ticket, TicketSummary)
 _CARD_ORDER: list[Any] = [Ticket.sort_key, Ticket.id]
 _STATUSES = (
     func.unnest(literal([status.value for status in TicketStatus], ARRAY(String)))
@@ -33,32 +35,14 @@ _STATUSES = (
 async def get_board(
     session: AsyncSession, *, membership: Membership, project_id: UUID, ticket_filter: TicketFilter
 ) -> BoardResponse:
-    conditions = await _build_conditions(
+    parameters = await _resolve_filter(
         session, membership=membership, project_id=project_id, ticket_filter=ticket_filter
     )
-    totals_statement = (
-        select(Ticket.status, func.count(), func.sum(Ticket.points))
-        .where(*conditions)
-        .group_by(Ticket.status)
-    )
-    totals = {
-        status: (count, points) for status, count, points in await session.exec(totals_statement)
-    }
-    first_cards = (
-        select(*_SUMMARY_COLUMNS)
-        .where(*conditions, Ticket.status == _STATUSES.c.status)
-        .order_by(*_CARD_ORDER)
-        .limit(BOARD_PAGE_SIZE)
-        .lateral()
-    )
-    cards_statement = (
-        select(*first_cards.c)
-        .join_from(_STATUSES, first_cards, true())
-        .order_by(first_cards.c.sort_key, first_cards.c.id)
-    )
-    cards = [
-        TicketSummary.model_validate(row._asdict()) for row in await session.exec(cards_statement)
-    ]
+    connection = await session.connection()
+    total_rows = await connection.execute(_select_totals(*parameters), parameters)
+    totals = {status: (count, points) for status, count, points in total_rows}
+    card_rows = (await connection.execute(_select_first_cards(*parameters), parameters)).all()
+    cards = [TicketSummary.model_validate(row) for row in convert_rows_to_dicts(card_rows)]
     return BoardResponse(
         columns=[
             _build_column(
@@ -80,20 +64,26 @@ async def list_tickets(
     status: TicketStatus | None,
     page: PageRequest,
 ) -> TicketPage:
-    conditions = await _build_conditions(
+    parameters = await _resolve_filter(
         session, membership=membership, project_id=project_id, ticket_filter=ticket_filter
     )
-    statement = select(*_SUMMARY_COLUMNS).where(*conditions)
     if status is not None:
-        statement = statement.where(Ticket.status == status)
+        parameters["status"] = status
     return TicketPage.model_validate(
-        await fetch_page(session, statement, page=page, order_by=_CARD_ORDER)
+        await fetch_page(
+            session,
+            _select_cards(*parameters),
+            page=page,
+            order_by=_CARD_ORDER,
+            parameters=parameters,
+        )
     )
 
 
-async def _build_conditions(
+async def _resolve_filter(
     session: AsyncSession, *, membership: Membership, project_id: UUID, ticket_filter: TicketFilter
-) -> list[ColumnElement[bool]]:
+) -> dict[str, object]:
+    """Return the value that each filtered column must have."""
     await get_project(session, membership=membership, project_id=project_id)
     await check_references(
         session, membership=membership, project_id=project_id, references=ticket_filter
@@ -103,7 +93,34 @@ async def _build_conditions(
         "project_id": project_id,
         **vars(ticket_filter),
     }
-    return [getattr(Ticket, name) == value for name, value in values.items() if value is not None]
+    return {name: value for name, value in values.items() if value is not None}
+
+
+@cache
+def _select_cards(*filter_columns: str) -> Select[*tuple[Any, ...]]:
+    conditions = [getattr(Ticket, name) == bindparam(name) for name in filter_columns]
+    return Select(*get_response_columns(Ticket, TicketSummary)).where(*conditions)
+
+
+@cache
+def _select_totals(*filter_columns: str) -> Executable:
+    return (
+        _select_cards(*filter_columns)
+        .with_only_columns(col(Ticket.status), func.count(), func.sum(Ticket.points))
+        .group_by(Ticket.status)
+    )
+
+
+@cache
+def _select_first_cards(*filter_columns: str) -> Executable:
+    cards = (
+        _select_cards(*filter_columns)
+        .where(Ticket.status == _STATUSES.c.status)
+        .order_by(*_CARD_ORDER)
+        .limit(BOARD_PAGE_SIZE)
+        .lateral()
+    )
+    return Select(cards).join_from(_STATUSES, cards, true()).order_by(cards.c.sort_key, cards.c.id)
 
 
 def _build_column(

@@ -4,6 +4,7 @@ from collections import Counter
 from datetime import date, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +20,18 @@ from crewlane.workspaces.models import Membership
 
 # The ticket columns that the figures depend on.
 PROGRESS_FIELDS = frozenset({"cycle_id", "assignee_id", "points", "completed_at"})
+
+
+_ENDED_CYCLES_WITHOUT_SNAPSHOT = (
+    select(Cycle)
+    .outerjoin(CycleSnapshot)
+    .where(
+        Cycle.workspace_id == bindparam("workspace_id"),
+        col(Cycle.id).in_(bindparam("cycle_ids")),
+        col(Cycle.end_date) < bindparam("today"),
+        col(CycleSnapshot.cycle_id).is_(None),
+    )
+)
 
 
 async def get_cycle_progress(
@@ -47,17 +60,12 @@ async def freeze_ended_cycles(
     if not any(cycle_ids):
         return
     time_zone = membership.workspace.time_zone
-    statement = (
-        select(Cycle)
-        .outerjoin(CycleSnapshot)
-        .where(
-            Cycle.workspace_id == membership.workspace_id,
-            col(Cycle.id).in_(cycle_ids - {None}),
-            Cycle.end_date < get_today(time_zone),
-            col(CycleSnapshot.cycle_id).is_(None),
-        )
-    )
-    for cycle in (await session.exec(statement)).all():
+    parameters = {
+        "workspace_id": membership.workspace_id,
+        "cycle_ids": list(cycle_ids - {None}),
+        "today": get_today(time_zone),
+    }
+    for cycle in (await session.exec(_ENDED_CYCLES_WITHOUT_SNAPSHOT, params=parameters)).all():
         figures = await _calculate_figures(session, cycle=cycle, time_zone=time_zone)
         session.add(
             CycleSnapshot(

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { MeetingResponse } from '../../api/generated';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
+import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useCancelMeeting, useCanEditMeeting } from '../../hooks/Meetings/useMeetings';
+import ShareToChannelSheet from '../Chat/ShareToChannelSheet';
 import ConfirmingMenuButton from '../Common/ConfirmingMenuButton';
 import IconButton from '../Common/IconButton';
 
@@ -19,6 +21,7 @@ interface MeetingMenuProps {
 export default function MeetingMenu({ meeting }: MeetingMenuProps): ReactNode {
   const navigation = useAppNavigation();
   const canEdit = useCanEditMeeting(meeting);
+  const shareSheet = useDisclosure();
   const cancelMeeting = useCancelMeeting(meeting.id);
   return (
     <>
@@ -31,6 +34,7 @@ export default function MeetingMenu({ meeting }: MeetingMenuProps): ReactNode {
       )}
       <ConfirmingMenuButton
         actions={[
+          { label: 'Share to a channel', icon: 'share-outline', onPress: shareSheet.open },
           canEdit && {
             label: 'Cancel meeting',
             icon: 'calendar-remove',
@@ -39,6 +43,12 @@ export default function MeetingMenu({ meeting }: MeetingMenuProps): ReactNode {
             onPress: cancelMeeting.mutate,
           },
         ]}
+      />
+      <ShareToChannelSheet
+        isOpen={shareSheet.isOpen}
+        onClose={shareSheet.close}
+        recordType="meeting"
+        recordId={meeting.id}
       />
     </>
   );
