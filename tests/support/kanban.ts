@@ -30,17 +30,30 @@ export function getDropBarPoint(columnIndex, columnCount = 5) {
   };
 }
 
-/** Long-presses the Kanban board at `start`, drags to `end` and releases. */
-export function dragCard(start, end) {
-  const createEvent = (state, { x, y }) => ({
-    state,
+function createPanEvent(start, { x, y }) {
+  return {
     x,
     y,
     absoluteX: x,
     absoluteY: y + BOARD_TOP,
     translationX: x - start.x,
     translationY: y - start.y,
-  });
+  };
+}
+
+/** Starts a drag and keeps it going, which `fireGestureHandler` cannot do. */
+export function holdCard(start) {
+  const getHandlers = () => getByGestureTestId('kanban-drag').handlers;
+  getHandlers().onStart(createPanEvent(start, start));
+  return {
+    moveTo: (point) => getHandlers().onUpdate(createPanEvent(start, point)),
+    release: () => getHandlers().onEnd({}, true),
+  };
+}
+
+/** Long-presses the Kanban board at `start`, drags to `end` and releases. */
+export function dragCard(start, end) {
+  const createEvent = (state, point) => ({ state, ...createPanEvent(start, point) });
   fireGestureHandler(getByGestureTestId('kanban-drag'), [
     createEvent(State.BEGAN, start),
     createEvent(State.ACTIVE, start),

@@ -40,7 +40,7 @@ async def run_import(runtime: Runtime, workspace_id: UUID, import_id: UUID) -> N
             if job is not None and job.status == ImportStatus.RUNNING:
                 await _import_records(runtime, session, job)
     except Exception as error:
-        logger.error("import_failed", import_id=import_id, error_type=type(error).__name__)
+        logger.error("import_failed", import_id=import_id, exc_info=error)
         message = error.message if isinstance(error, ApplicationError) else ApplicationError.message
         await _publish_state(
             runtime,

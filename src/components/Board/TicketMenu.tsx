@@ -24,7 +24,7 @@ export default function TicketMenu({ ticket, ticketKey, canEdit }: TicketMenuPro
       <ConfirmingMenuButton
         actions={[
           isOnServer && {
-            label: 'Share to a channel',
+            label: 'Share to channel',
             icon: 'share-outline',
             onPress: shareSheet.open,
           },

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'expo-crypto';
+import { randomUUID } from 'node:crypto';
 
 import * as ticketCardModule from '../../../src/components/Board/TicketCard';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../../support/actions';
 import { createAdmin } from '../../support/api';
 import { createTestProject, findInColumn, launchBoard } from '../../support/board';
-import { dragCard, getCardPoint } from '../../support/kanban';
+import { dragCard, getCardPoint, getDropBarPoint, holdCard } from '../../support/kanban';
 import { launchApp } from '../../support/phone';
 
 async function openTicket(fields = {}) {
@@ -92,6 +92,46 @@ test('a drag within a column is saved as the new order', async () => {
       'Second',
     ]),
   );
+});
+
+test('a colleague’s new ticket appears only after the drag', async () => {
+  const project = await createTestProject();
+  await project.createTicket('Retry pairing', { status: 'backlog' });
+  await launchBoard(project.admin);
+  await findInColumn('backlog', 'Retry pairing');
+  const drag = holdCard(getCardPoint(0, 0));
+  await screen.findByText('Drop here');
+
+  await project.createTicket('Arrived meanwhile');
+
+  await waitFor(async () =>
+    expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(
+      'Arrived meanwhile',
+    ),
+  );
+  expect(screen.queryByText('Arrived meanwhile')).toBeNull();
+  drag.release();
+  expect(await findInColumn('todo', 'Arrived meanwhile')).toBeOnTheScreen();
+});
+
+test('a drag renders when its target changes, and not on each frame', async () => {
+  const renderSpy = jest.spyOn(ticketCardModule, 'default');
+  const project = await createTestProject();
+  await project.createTicket('Retry pairing', { status: 'backlog' });
+  await launchBoard(project.admin);
+  await findInColumn('backlog', 'Retry pairing');
+  const target = getDropBarPoint(3);
+  const drag = holdCard(getCardPoint(0, 0));
+  await findInColumn('backlog', 'Drop here');
+  renderSpy.mockClear();
+
+  for (let frame = 0; frame < 30; frame += 1) {
+    drag.moveTo({ ...target, y: target.y + frame });
+    await new Promise(requestAnimationFrame);
+  }
+
+  await findInColumn('review', 'Drop here');
+  expect(renderSpy.mock.calls.length).toBeLessThan(10);
 });
 
 test('a screen reader moves a card with the Move to action', async () => {
@@ -274,6 +314,20 @@ test('a deleted ticket leaves the board', async () => {
   await pressControl('Delete');
 
   expect(await screen.findByText('Add the first ticket')).toBeOnTheScreen();
+});
+
+test('overlapping cycle dates get a field error', async () => {
+  const project = await createTestProject();
+  await project.createCycle('Cycle 1', -3, 10);
+  await launchBoard(project.admin);
+  await pressControl('Controller, Ops');
+  await pressControl('Cycles and modules');
+  await pressControl('New cycle');
+
+  await pickDateTime('First day', new Date());
+  await pressControl('Create cycle');
+
+  expect(await screen.findByText('These dates overlap Cycle 1.')).toBeOnTheScreen();
 });
 
 test('the unfinished tickets of an ended cycle are carried over', async () => {

@@ -107,6 +107,20 @@ test('the organiser moves a meeting', async () => {
   expect(await screen.findByText(/14:00–15:00/)).toBeOnTheScreen();
 });
 
+test('a meeting with a channel leads into its huddle', async () => {
+  const { admin } = await scheduleMeeting();
+  await admin.callApi('POST', '/channels', { name: 'product', isPrivate: false, memberIds: [] });
+  await openMeeting(admin);
+  await pressControl('Edit meeting');
+  await pressControl('Huddle channel');
+  await pressControl(/product/, 'radio');
+  await pressControl('Save changes');
+
+  await pressControl('Join huddle');
+
+  expect(await screen.findByRole('button', { name: /^Leave/ })).toBeOnTheScreen();
+});
+
 test('a past meeting takes notes', async () => {
   const { admin } = await scheduleMeeting({
     startsAt: '2020-03-24T10:00Z',

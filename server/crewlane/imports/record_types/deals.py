@@ -133,7 +133,7 @@ async def _get_or_create_customers(context: ListContext, names: Sequence[str]) -
         .returning(col(Customer.name_key), col(Customer.id))
     )
     result = await (await context.session.connection()).execute(statement, rows)
-    return dict(result.tuples().all())
+    return {row.name_key: row.id for row in result}
 
 
 DEFINITION = RecordDefinition(
