@@ -4,7 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import type { AppRoutes, ScreenProps } from '../types/routes';
 
 export type ScreenMap<Routes extends Partial<AppRoutes>> = {
-  [Name in keyof Routes & keyof AppRoutes]?: {
+  [Name in keyof Routes & keyof AppRoutes]: {
     component: ComponentType<ScreenProps<Name>>;
     /** A form slides up. It is no native modal, which would cover sheets and toasts. */
     isForm?: boolean;
