@@ -9,7 +9,6 @@ from crewlane.deals.schemas import (
     DealNotePage,
     DealNoteResponse,
     DealResponse,
-    DealUpdate,
     LeadConversion,
 )
 from crewlane.http.dependencies import CurrentMembership, RequestedPage, WorkspaceSession
@@ -43,16 +42,6 @@ async def get_deal(
     deal_id: UUID, membership: CurrentMembership, session: WorkspaceSession
 ) -> DealResponse:
     deal = await access.get_deal(session, membership=membership, deal_id=deal_id)
-    return DealResponse.model_validate(deal)
-
-
-@router.patch("/deals/{deal_id}")
-async def update_deal(
-    deal_id: UUID, request: DealUpdate, membership: CurrentMembership, session: WorkspaceSession
-) -> DealResponse:
-    deal = await service.update_deal(
-        session, membership=membership, deal_id=deal_id, request=request
-    )
     return DealResponse.model_validate(deal)
 
 

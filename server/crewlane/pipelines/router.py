@@ -1,4 +1,4 @@
-"""The lists of leads and deals. A deal's card shows its quotation, so this sits above both."""
+"""The routes of leads and deals that also involve quotations, and so sit above them."""
 
 from typing import Annotated
 from uuid import UUID
@@ -6,10 +6,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from crewlane.deals.models import DealStage
+from crewlane.deals.schemas import DealResponse, DealUpdate
 from crewlane.http.dependencies import CurrentMembership, RequestedPage, WorkspaceSession
 from crewlane.http.search_query import SearchQuery
 from crewlane.leads.models import LeadStage
 from crewlane.pipelines import deals, leads
+from crewlane.pipelines.deal_updates import update_deal_and_stock
 from crewlane.pipelines.schemas import DealPage, DealPipeline, LeadPage, LeadPipeline
 
 router = APIRouter(tags=["pipelines"])
@@ -55,3 +57,13 @@ async def list_deals(
     return await deals.list_deals(
         session, membership=membership, deal_filter=deal_filter, page=page
     )
+
+
+@router.patch("/deals/{deal_id}")
+async def update_deal(
+    deal_id: UUID, request: DealUpdate, membership: CurrentMembership, session: WorkspaceSession
+) -> DealResponse:
+    deal = await update_deal_and_stock(
+        session, membership=membership, deal_id=deal_id, request=request
+    )
+    return DealResponse.model_validate(deal)

@@ -128,6 +128,10 @@ a {
   cursor: pointer;
 }
 
+.button.fill {
+  padding-inline: 8px;
+}
+
 .button:active {
   opacity: 0.8;
 }

@@ -56,6 +56,20 @@ async def test_stock_is_committed_once_through_conversion_and_issue(admin, item,
     assert levels_as_draft == await get_stock_levels(admin, item) == (10, 6)
 
 
+@pytest.mark.parametrize(
+    ("stages", "expected_levels"), [(["lost"], (10, 10)), (["lost", "won"], (10, 6))]
+)
+async def test_signed_quotation_commits_nothing_while_its_deal_is_lost(
+    admin, item, lines, stages, expected_levels
+):
+    quotation = await create_signed_quotation(admin, lines=lines)
+
+    for stage in stages:
+        read_json(await admin.patch(f"/deals/{quotation['dealId']}", json={"stage": stage}))
+
+    assert await get_stock_levels(admin, item) == expected_levels
+
+
 async def test_voiding_releases_the_stock(admin, item, lines):
     invoice = await create_issued_invoice(admin, lines=lines)
 

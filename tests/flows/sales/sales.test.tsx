@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, openTab, pressControl, waitForTextToDisappear } from '../../support/actions';
 import { createAdmin } from '../../support/api';
@@ -23,7 +23,12 @@ import {
   submitPageForm,
 } from '../../support/salesRecords';
 
-async function launchAsAdmin(createRecords) {
+const ONE_PIXEL_GIF = Buffer.from(
+  'R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7',
+  'base64',
+);
+
+async function launchAsAdmin(createRecords?) {
   const admin = await createAdmin();
   const record = await createRecords?.(admin);
   return { admin, record, phone: await launchApp(admin) };
@@ -90,6 +95,20 @@ describe('pipelines', () => {
       stage: 'lost',
       lossReason: 'Price',
     });
+  });
+
+  test('a note that is saved with a double tap appears once', async () => {
+    const { admin, record: deal } = await launchAsAdmin(createDeal);
+    await openSalesSegment('Deals');
+    await pressControl(/^Lobby/);
+    await fillField('Add a note', 'Called Dana');
+
+    const saveButton = screen.getByRole('button', { name: 'Save note' });
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+
+    await screen.findByText('Called Dana');
+    expect((await admin.callApi('GET', `/deals/${deal.id}/notes`)).items).toHaveLength(1);
   });
 
   test('a long stage loads its next page', async () => {
@@ -268,6 +287,44 @@ describe('invoices', () => {
     await pressControl('Record payment');
 
     expect(await screen.findByLabelText('Open balance: $266.00')).toBeOnTheScreen();
+  });
+
+  test('a voided invoice is corrected by issuing its duplicate', async () => {
+    await launchAsAdmin(createIssuedInvoice);
+    await openSalesRecord('Invoices');
+    await chooseMenuAction('Void invoice');
+    await pressControl('Void');
+    await screen.findByLabelText('Invoice total: $333.00');
+
+    await chooseMenuAction('Duplicate');
+    await chooseMenuAction('Issue', 'Issue invoice');
+
+    expect(await screen.findByRole('heading', { name: 'Invoice INV-0002' })).toBeOnTheScreen();
+  });
+
+  test('a reminder is noted on its invoice', async () => {
+    await launchAsAdmin(createIssuedInvoice);
+    await openSalesRecord('Invoices');
+    await chooseMenuAction('Send a reminder');
+    await fillField('To', 'dana@alder.example ');
+
+    await pressControl('Send email');
+
+    expect(await screen.findByText('Reminder sent')).toBeOnTheScreen();
+  });
+
+  test('an uploaded logo is saved with the billing profile', async () => {
+    const { admin, phone } = await launchAsAdmin();
+    await openTab('More');
+    await pressControl(/^Billing profile/);
+    phone.stagePickedFile('logo.gif', ONE_PIXEL_GIF);
+    await chooseMenuAction('Photo library', 'Add logo');
+    await screen.findByText('Change logo');
+
+    await pressControl('Save billing profile');
+
+    await screen.findByText('Billing profile saved');
+    expect((await admin.callApi('GET', '/billing-profile')).logo.name).toBe('logo.gif');
   });
 
   test('the PDF opens in the share sheet', async () => {
