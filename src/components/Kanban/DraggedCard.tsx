@@ -24,9 +24,14 @@ export default function DraggedCard({
   children,
 }: DraggedCardProps): ReactNode {
   const { boardOrigin, grabOffset, dropOrigin } = drag;
+  // Over the drop bar the card rests above it, where it stays visible and hides no target.
+  const maxTop = drag.geometry.dropBarTop - drag.cardHeight / 2;
   const positionStyle = useAnimatedStyle(() => {
     const progress = dropProgress.get();
-    const start = { x: pointer.get().x - grabOffset.x, y: pointer.get().y - grabOffset.y };
+    const start = {
+      x: pointer.get().x - grabOffset.x,
+      y: Math.min(pointer.get().y - grabOffset.y, maxTop),
+    };
     const end = dropOrigin ?? start;
     return {
       transform: [
