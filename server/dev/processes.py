@@ -43,6 +43,7 @@ def build_server_environment(settings: Settings, *, port: int) -> dict[str, str]
         "SMTP_SECURITY": "none",
         "MAIL_FROM": settings.mail_from,
         "REQUESTS_PER_MINUTE": str(settings.requests_per_minute),
+        "GOOGLE_CLIENT_ID": settings.google_client_id or "",
         "LOG_LEVEL": settings.log_level,
         "HOST": "127.0.0.1",
         "PORT": str(port),

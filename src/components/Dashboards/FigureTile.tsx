@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     gap: spacing.xs,
-    minWidth: '48%',
+    // Two tiles a row, unless a long amount needs the whole row.
+    minWidth: '48.6%',
     padding: spacing.lg,
     paddingRight: spacing.md,
     borderRadius: radius.xl,
