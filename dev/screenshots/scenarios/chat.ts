@@ -60,6 +60,7 @@ export const scenarios: Scenarios = {
     await phone.openApp();
     await phone.pressControl('product');
     await phone.pressControl('Add a reaction');
+    await phone.waitForText('😀');
     await phone.captureScreen('emoji-picker');
   },
 

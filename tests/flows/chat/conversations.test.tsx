@@ -14,6 +14,7 @@ import {
   createChannel,
   createTeam,
   fetchBodies,
+  fetchMessages,
   joinHuddle,
   openChannel,
   postMessage,
@@ -135,6 +136,20 @@ describe('messages', () => {
 
     expect(await screen.findByRole('button', { name: '1 reply' })).toBeOnTheScreen();
     expect(screen.queryByText('Agreed')).toBeNull();
+  });
+
+  test('an emoji from the picker becomes a reaction', async () => {
+    const { admin, member, channel } = await createTeam();
+    await postMessage(admin, channel, 'Shipped');
+    await launchInChannel(member);
+    // rn-emoji-keyboard uses SafeAreaView and InteractionManager, which are deprecated.
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+
+    await chooseMessageAction('Shipped', 'More emoji');
+    fireEvent.press(await screen.findByText('😀'));
+    warn.mockRestore();
+
+    expect(await screen.findByLabelText('😀 1')).toBeOnTheScreen();
   });
 
   test('the author edits a message', async () => {
@@ -295,6 +310,20 @@ describe('records', () => {
 
     await screen.findByText('Your role can’t view this.');
     expect(screen.queryByText(/Alder|Lobby|6,200/)).toBeNull();
+  });
+
+  test('a record opened from its card can be shared to another channel', async () => {
+    const { admin, member } = await shareDeal();
+    const salesChannel = await createChannel(admin, 'sales');
+    await launchInChannel(member);
+
+    fireEvent.press(await screen.findByText('Alder Hotels · Lobby'));
+    await pressControl('More actions');
+    await pressControl('Share to channel');
+    await pressControl('sales', 'radio');
+
+    await screen.findByText('Shared in chat');
+    expect(await fetchMessages(admin, salesChannel)).toMatchObject([{ cardType: 'deal' }]);
   });
 
   test('a message opens the ticket form with its text', async () => {
