@@ -2,7 +2,6 @@
 
 import csv
 from collections.abc import Collection, Iterable, Iterator, Sequence
-from contextlib import closing
 from dataclasses import dataclass
 from io import BytesIO, StringIO
 from itertools import islice
@@ -14,6 +13,7 @@ import charset_normalizer
 
 from crewlane.imports.cells import Cell, convert_workbook_value, normalize_label, unescape_cell
 from crewlane.imports.errors import ImportLimitError, UnreadableFileError
+from crewlane.imports.workbooks import enumerate_calculated_rows, open_workbook
 
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 1000
@@ -103,9 +103,6 @@ def _read_text(content: bytes, known_headers: Collection[str]) -> list[SheetRow]
 
 
 def _read_workbook(content: bytes, known_headers: Collection[str]) -> list[SheetRow]:
-    # Imported on use, to keep it out of the memory of a process that reads no workbook.
-    from openpyxl import load_workbook
-
     try:
         unpacked_bytes = sum(part.file_size for part in ZipFile(BytesIO(content)).infolist())
         if unpacked_bytes > MAX_UNPACKED_BYTES:
@@ -113,25 +110,25 @@ def _read_workbook(content: bytes, known_headers: Collection[str]) -> list[Sheet
                 f"unpacked_bytes={unpacked_bytes} exceeds {MAX_UNPACKED_BYTES}",
                 message="This workbook is too large to open. Save the sheet you need as CSV.",
             )
-        with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
+        with open_workbook(content) as workbook:
             worksheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
             worksheet = max(
                 worksheets,
-                key=lambda sheet: _find_header(_iterate_worksheet(sheet), known_headers)[0],
+                key=lambda sheet: _find_header(_iterate_worksheet(sheet, content), known_headers)[
+                    0
+                ],
             )
-            return _collect_rows(_iterate_worksheet(worksheet))
-    except ImportLimitError:
+            return _collect_rows(_iterate_worksheet(worksheet, content))
+    except (ImportLimitError, UnreadableFileError):
         raise
     # openpyxl has no exception type for a damaged workbook.
     except Exception as error:
         raise UnreadableFileError(f"openpyxl raised {type(error).__name__}") from error
 
 
-def _iterate_worksheet(worksheet: Any) -> Iterator[SheetRow]:
-    # Some programs declare a wrong size, which would cut rows off.
-    worksheet.reset_dimensions()
+def _iterate_worksheet(worksheet: Any, content: bytes) -> Iterator[SheetRow]:
     cell_count = 0
-    for row_number, row in enumerate(worksheet.iter_rows(), start=1):
+    for row_number, row in enumerate_calculated_rows(worksheet, content):
         # Empty rows and cells count too, since a few bytes can declare millions of them.
         cell_count += max(len(row), 1)
         _check_limit(cell_count, MAX_CELL_COUNT, "cells")

@@ -107,6 +107,20 @@ async def mark_notifications_read(
     _record_inbox_change(session, workspace_id=workspace_id, recipient_ids=recipient_ids)
 
 
+async def replace_notification_bodies(
+    session: AsyncSession, *conditions: ColumnElement[bool], workspace_id: UUID, body: str
+) -> None:
+    """Remove the earlier wording of an edited text from the notifications that quote it."""
+    statement = (
+        update(Notification)
+        .where(col(Notification.workspace_id) == workspace_id, *conditions)
+        .values(body=body[:MAX_BODY_LENGTH])
+        .returning(col(Notification.recipient_id))
+    )
+    recipient_ids = set((await session.exec(statement)).scalars())
+    _record_inbox_change(session, workspace_id=workspace_id, recipient_ids=recipient_ids)
+
+
 async def delete_notifications(
     session: AsyncSession, *conditions: ColumnElement[bool], workspace_id: UUID
 ) -> None:

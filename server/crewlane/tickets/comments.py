@@ -12,7 +12,11 @@ from crewlane.core.records import get_record
 from crewlane.events.models import EventType
 from crewlane.events.service import record_event
 from crewlane.notifications.models import Notification, NotificationKind
-from crewlane.notifications.service import create_notification, delete_notifications
+from crewlane.notifications.service import (
+    create_notification,
+    delete_notifications,
+    replace_notification_bodies,
+)
 from crewlane.tickets.access import get_ticket, get_writable_ticket
 from crewlane.tickets.events import format_ticket_key
 from crewlane.tickets.models import Comment, Ticket
@@ -83,6 +87,12 @@ async def update_comment(
     if body != comment.body:
         comment.body = body
         comment.edited_at = get_current_time()
+        await replace_notification_bodies(
+            session,
+            _build_notification_condition(comment),
+            workspace_id=comment.workspace_id,
+            body=body,
+        )
         _record_change(session, comment)
     return comment
 
@@ -94,8 +104,7 @@ async def delete_comment(
     await session.delete(comment)
     await delete_notifications(
         session,
-        col(Notification.record_id) == comment.ticket_id,
-        col(Notification.deduplication_key) == _get_notification_key(comment),
+        _build_notification_condition(comment),
         workspace_id=comment.workspace_id,
     )
     _record_change(session, comment)
@@ -121,6 +130,13 @@ async def _get_own_comment(
 
 def _is_comment_of(ticket: Ticket) -> ColumnElement[bool]:
     return and_(Comment.workspace_id == ticket.workspace_id, Comment.ticket_id == ticket.id)
+
+
+def _build_notification_condition(comment: Comment) -> ColumnElement[bool]:
+    return and_(
+        col(Notification.record_id) == comment.ticket_id,
+        col(Notification.deduplication_key) == _get_notification_key(comment),
+    )
 
 
 def _get_notification_key(comment: Comment) -> str:

@@ -41,3 +41,12 @@ async def test_deleting_a_comment_withdraws_its_notification(admin, member, tick
     await member.delete(f"/comments/{comment['id']}")
 
     assert [item["body"] for item in await admin.list_items("/notifications")] == ["Kept"]
+
+
+async def test_editing_a_comment_rewrites_its_notification(admin, member, ticket):
+    comment = await create_comment(member, ticket, "The code is 4711")
+
+    await member.patch(f"/comments/{comment['id']}", json={"body": "Ask me for the code"})
+
+    [notification] = await admin.list_items("/notifications")
+    assert notification["body"] == "Ask me for the code"

@@ -1,3 +1,4 @@
+import re
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
@@ -64,6 +65,28 @@ async def test_workbook_numbers_are_read_as_shown(admin):
 
     [item] = await admin.list_items("/inventory/items")
     assert (item["sku"], item["salePrice"], item["taxPct"]) == ("4006381333931", "0.30", "9.975")
+
+
+async def test_formula_without_a_saved_result_is_refused_with_its_cell(admin):
+    content = build_workbook([["SKU", "Name", "Quantity"], ["B-1", "Bolt", "=2+3"]])
+
+    response = await post_import(admin, "inventory_item", content)
+
+    assert response.json()["message"].startswith("The formula in cell C2 hasn’t been calculated.")
+
+
+async def test_formula_is_read_as_its_saved_result(admin):
+    rows = [["SKU", "Name", "Quantity"], ["B-1", "Bolt", 1], ["N-1", "Nut", "=2+3"]]
+    stream = BytesIO()
+    with ZipFile(BytesIO(build_workbook(rows))) as source, ZipFile(stream, "w") as calculated:
+        for name in source.namelist():
+            calculated.writestr(
+                name, re.sub(rb"</f>.*?</c>", b"</f><v>5</v></c>", source.read(name))
+            )
+
+    await import_file(admin, "inventory_item", stream.getvalue())
+
+    assert [item["quantity"] for item in await admin.list_items("/inventory/items")] == [1, 5]
 
 
 async def test_data_row_is_not_taken_for_the_header(admin):
