@@ -29,6 +29,11 @@ const config: ExpoConfig = {
     bundleIdentifier: BUNDLE_ID,
     googleServicesFile: firebaseDirectory && `${firebaseDirectory}/GoogleService-Info.plist`,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription:
+        'Crewlane connects huddles directly to teammates on the same network.',
+    },
   },
   android: {
     package: BUNDLE_ID,

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlmodel import col
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 import crewlane.deals.handover as deals
@@ -26,13 +26,19 @@ async def get_open_work(
     member = await get_active_membership(
         session, workspace_id=membership.workspace_id, user_id=user_id
     )
-    owner = {"workspace_id": member.workspace_id, "user_id": member.user_id}
-    return OpenWork(
-        ticket_count=await tickets.count_open_records(session, **owner),
-        lead_count=await leads.count_open_records(session, **owner),
-        deal_count=await deals.count_open_records(session, **owner),
-        meeting_count=await meetings.count_open_records(session, **owner),
-    )
+    domains_by_field = {
+        "ticket_count": tickets,
+        "lead_count": leads,
+        "deal_count": deals,
+        "meeting_count": meetings,
+    }
+    counts = [
+        select(func.count())
+        .where(domain.build_open_condition(member.workspace_id, member.user_id))
+        .label(field)
+        for field, domain in domains_by_field.items()
+    ]
+    return OpenWork.model_validate((await session.exec(select(*counts))).one())
 
 
 async def remove_member(

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, func, select
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.projects.models import Project
@@ -10,16 +10,18 @@ from crewlane.tickets.models import Ticket, TicketStatus
 from crewlane.workspaces.models import Membership
 
 
-async def count_open_records(session: AsyncSession, *, workspace_id: UUID, user_id: UUID) -> int:
-    return (
-        await session.exec(select(func.count()).where(_is_open_ticket_of(workspace_id, user_id)))
-    ).one()
+def build_open_condition(workspace_id: UUID, user_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        Ticket.workspace_id == workspace_id,
+        Ticket.assignee_id == user_id,
+        Ticket.status != TicketStatus.DONE,
+    )
 
 
 async def transfer_open_records(
     session: AsyncSession, *, membership: Membership, user_id: UUID, successor_id: UUID
 ) -> None:
-    is_open_ticket = _is_open_ticket_of(membership.workspace_id, user_id)
+    is_open_ticket = build_open_condition(membership.workspace_id, user_id)
     await session.exec(
         select(Project.id)
         .where(Project.workspace_id == membership.workspace_id)
@@ -29,12 +31,4 @@ async def transfer_open_records(
     tickets = (await session.exec(select(Ticket).where(is_open_ticket))).all()
     edit_tickets(
         session, membership=membership, tickets=tickets, values={"assignee_id": successor_id}
-    )
-
-
-def _is_open_ticket_of(workspace_id: UUID, user_id: UUID) -> ColumnElement[bool]:
-    return and_(
-        Ticket.workspace_id == workspace_id,
-        Ticket.assignee_id == user_id,
-        Ticket.status != TicketStatus.DONE,
     )

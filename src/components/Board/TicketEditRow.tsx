@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { TicketEditResponse } from '../../api/generated';
-import { layout, spacing } from '../../config/theme';
 import { useCycles } from '../../hooks/Board/useCycles';
 import { useModules } from '../../hooks/Board/useModules';
 import { useGetMemberName } from '../../hooks/Common/useMembers';
 import { formatDateTime } from '../../utils/dates';
 import { formatFieldValue, TICKET_FIELD_LABELS, type TicketNames } from '../../utils/ticketChanges';
 import AppText from '../Common/AppText';
-import MemberAvatar from '../Common/MemberAvatar';
+import AuthoredRow from '../Common/AuthoredRow';
 
 interface TicketEditRowProps {
   projectId: string;
@@ -26,40 +25,19 @@ export default function TicketEditRow({ projectId, edit }: TicketEditRowProps): 
     getModuleName: (moduleId) => modules?.find(({ id }) => id === moduleId)?.name,
   };
   return (
-    <View accessible style={styles.row}>
-      <MemberAvatar userId={edit.authorId} size={36} />
-      <View style={styles.content}>
-        <View style={layout.row}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={layout.shrink}>
-            {names.getMemberName(edit.authorId)}
+    <AuthoredRow authorId={edit.authorId} status={formatDateTime(edit.createdAt)}>
+      {edit.changes.length === 0 && <AppText color="textSecondary">Created the ticket</AppText>}
+      {edit.changes.map(({ field, oldValue, newValue }) => (
+        <View key={field}>
+          <AppText selectable>
+            <AppText color="textSecondary">{TICKET_FIELD_LABELS[field]}: </AppText>
+            {formatFieldValue(field, newValue, names)}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {formatDateTime(edit.createdAt)}
+          <AppText selectable variant="label" color="textMuted">
+            Was: {formatFieldValue(field, oldValue, names)}
           </AppText>
         </View>
-        {edit.changes.length === 0 && <AppText color="textSecondary">Created the ticket</AppText>}
-        {edit.changes.map(({ field, oldValue, newValue }) => (
-          <View key={field}>
-            <AppText selectable>
-              <AppText color="textSecondary">{TICKET_FIELD_LABELS[field]}: </AppText>
-              {formatFieldValue(field, newValue, names)}
-            </AppText>
-            <AppText selectable variant="label" color="textMuted">
-              Was: {formatFieldValue(field, oldValue, names)}
-            </AppText>
-          </View>
-        ))}
-      </View>
-    </View>
+      ))}
+    </AuthoredRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
-  },
-  content: { flex: 1, gap: spacing.xxs },
-});

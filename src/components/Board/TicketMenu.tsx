@@ -25,7 +25,7 @@ export default function TicketMenu({ ticket, ticketKey, canEdit }: TicketMenuPro
         actions={[
           isOnServer && {
             label: 'Share to channel',
-            icon: 'share-outline',
+            icon: 'message-arrow-right-outline',
             onPress: shareSheet.open,
           },
           isOnServer && {

@@ -34,7 +34,11 @@ export default function MeetingMenu({ meeting }: MeetingMenuProps): ReactNode {
       )}
       <ConfirmingMenuButton
         actions={[
-          { label: 'Share to channel', icon: 'share-outline', onPress: shareSheet.open },
+          {
+            label: 'Share to channel',
+            icon: 'message-arrow-right-outline',
+            onPress: shareSheet.open,
+          },
           canEdit && {
             label: 'Cancel meeting',
             icon: 'calendar-remove',
