@@ -42,7 +42,7 @@ class Deal(WorkspaceRecord, table=True):
             "stage",
             "stage_changed_at",
             "id",
-            postgresql_include=["value"],
+            postgresql_include=["value", "closed_at"],
         ),
         Index(None, "workspace_id", "customer_id"),
         Index(None, "workspace_id", "closed_at"),

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from crewlane.core.constraints import flush_or_raise
 from crewlane.core.pagination import PageRequest, fetch_page
@@ -16,24 +17,23 @@ from crewlane.inventory.schemas import InventoryCategoryPage
 from crewlane.workspaces.access import require_permission
 from crewlane.workspaces.models import Membership
 
+_ITEM_COUNT = select(func.count()).where(
+    InventoryItem.workspace_id == InventoryCategory.workspace_id,
+    InventoryItem.category_name == InventoryCategory.name,
+)
+_CATEGORY_TOTALS = Select[Any](
+    col(InventoryCategory.id),
+    col(InventoryCategory.name),
+    _ITEM_COUNT.where(~col(InventoryItem.is_archived)).label("item_count"),
+    _ITEM_COUNT.where(IS_LOW_STOCK).label("low_stock_count"),
+    _ITEM_COUNT.where(col(InventoryItem.is_archived)).label("archived_count"),
+)
+
 
 async def list_categories(
     session: AsyncSession, *, membership: Membership, page: PageRequest
 ) -> InventoryCategoryPage:
-    count = func.count(col(InventoryItem.category_id))
-    columns: list[Any] = [
-        InventoryCategory.id,
-        InventoryCategory.name,
-        count.filter(~col(InventoryItem.is_archived)).label("item_count"),
-        count.filter(IS_LOW_STOCK).label("low_stock_count"),
-        count.filter(col(InventoryItem.is_archived)).label("archived_count"),
-    ]
-    statement = (
-        select(*columns)
-        .outerjoin(InventoryItem, col(InventoryItem.category_id) == InventoryCategory.id)
-        .where(InventoryCategory.workspace_id == membership.workspace_id)
-        .group_by(InventoryCategory.id, InventoryCategory.name)
-    )
+    statement = _CATEGORY_TOTALS.where(InventoryCategory.workspace_id == membership.workspace_id)
     return InventoryCategoryPage.model_validate(
         await fetch_page(session, statement, page=page, order_by=[col(InventoryCategory.name)])
     )

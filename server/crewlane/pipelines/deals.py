@@ -12,6 +12,7 @@ from crewlane.core.clock import get_day_start, get_today
 from crewlane.core.columns import get_response_columns
 from crewlane.core.money import ZERO_AMOUNT
 from crewlane.core.pagination import PageRequest, fetch_page
+from crewlane.core.per_value_queries import select_per_value
 from crewlane.core.permissions import Permission
 from crewlane.core.rows import convert_rows_to_dicts
 from crewlane.core.text_search import build_contains_condition
@@ -35,15 +36,14 @@ _CARDS = Select[Any](
     *get_response_columns(Deal, DealSummary), col(Deal.stage_changed_at), _NEWEST_QUOTATION_STATUS
 ).where(Deal.workspace_id == bindparam("workspace_id"))
 _FIRST_PAGES = select_first_pages(_CARDS, Deal, DealStage)
-_TOTALS = (
+_TOTALS = select_per_value(
     Select[*tuple[Any, ...]](
-        col(Deal.stage),
         func.count(),
-        func.sum(Deal.value),
+        func.coalesce(func.sum(Deal.value), ZERO_AMOUNT),
         func.count().filter(col(Deal.closed_at) >= bindparam("quarter_start")),
-    )
-    .where(Deal.workspace_id == bindparam("workspace_id"))
-    .group_by(Deal.stage)
+    ).where(Deal.workspace_id == bindparam("workspace_id")),
+    col(Deal.stage),
+    DealStage,
 )
 
 
@@ -70,18 +70,14 @@ async def get_deal_pipeline(session: AsyncSession, *, membership: Membership) ->
     }
     connection = await session.connection()
     rows = convert_rows_to_dicts((await connection.execute(_FIRST_PAGES, parameters)).all())
-    columns = {
-        stage: DealColumn(
-            **vars(get_first_page(rows, stage)), stage=stage, count=0, value=ZERO_AMOUNT
-        )
-        for stage in DealStage
-    }
-    closed_counts = dict.fromkeys(DealStage, 0)
+    columns, closed_counts = {}, {}
     for stage, count, value, closed_count in await connection.execute(_TOTALS, parameters):
-        columns[stage].count, columns[stage].value = count, value
+        columns[stage] = DealColumn(
+            **vars(get_first_page(rows, stage)), stage=stage, count=count, value=value
+        )
         closed_counts[stage] = closed_count
     return DealPipeline(
-        columns=list(columns.values()),
+        columns=[columns[stage] for stage in DealStage],
         open_value=sum((columns[stage].value for stage in OPEN_DEAL_STAGES), ZERO_AMOUNT),
         quarter=quarter,
         win_rate=calculate_win_rate(

@@ -2,13 +2,14 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Executable, String, bindparam, literal, true
+from sqlalchemy import Executable, bindparam
 from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from crewlane.core.columns import get_response_columns
 from crewlane.core.pagination import PageRequest, encode_cursor, fetch_page
+from crewlane.core.per_value_queries import select_per_value
 from crewlane.core.rows import convert_rows_to_dicts
 from crewlane.projects.access import get_project
 from crewlane.tickets.access import check_references
@@ -25,11 +26,6 @@ from crewlane.workspaces.models import Membership
 BOARD_PAGE_SIZE = 20
 
 _CARD_ORDER: list[Any] = [Ticket.sort_key, Ticket.id]
-_STATUSES = (
-    func.unnest(literal([status.value for status in TicketStatus], ARRAY(String)))
-    .table_valued("status")
-    .render_derived()
-)
 
 
 async def get_board(
@@ -48,7 +44,7 @@ async def get_board(
             _build_column(
                 status,
                 [card for card in cards if card.status == status],
-                *totals.get(status, (0, 0)),
+                *totals[status],
             )
             for status in TicketStatus
         ]
@@ -104,23 +100,17 @@ def _select_cards(*filter_columns: str) -> Select[*tuple[Any, ...]]:
 
 @cache
 def _select_totals(*filter_columns: str) -> Executable:
-    return (
-        _select_cards(*filter_columns)
-        .with_only_columns(col(Ticket.status), func.count(), func.sum(Ticket.points))
-        .group_by(Ticket.status)
+    totals = _select_cards(*filter_columns).with_only_columns(
+        func.count(), func.coalesce(func.sum(Ticket.points), 0)
     )
+    return select_per_value(totals, col(Ticket.status), TicketStatus)
 
 
 @cache
 def _select_first_cards(*filter_columns: str) -> Executable:
-    cards = (
-        _select_cards(*filter_columns)
-        .where(Ticket.status == _STATUSES.c.status)
-        .order_by(*_CARD_ORDER)
-        .limit(BOARD_PAGE_SIZE)
-        .lateral()
-    )
-    return Select(cards).join_from(_STATUSES, cards, true()).order_by(cards.c.sort_key, cards.c.id)
+    cards = _select_cards(*filter_columns).order_by(*_CARD_ORDER).limit(BOARD_PAGE_SIZE)
+    statement = select_per_value(cards, col(Ticket.status), TicketStatus)
+    return statement.order_by(statement.selected_columns.sort_key, statement.selected_columns.id)
 
 
 def _build_column(

@@ -1928,7 +1928,7 @@ def upgrade() -> None:
         "deals",
         ["workspace_id", "stage", "stage_changed_at", "id"],
         unique=False,
-        postgresql_include=["value"],
+        postgresql_include=["value", "closed_at"],
     )
     op.create_index(
         op.f("ix_deals_workspace_id_closed_at"),
