@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
 import { CachePersister, getCacheScope } from './cachePersistence';
 import type { Services } from '../services/services';
@@ -62,9 +62,7 @@ export class WorkspaceSync {
           state.workspaceId === workspaceId &&
           getRightsKey(state) !== getRightsKey(previousState)
         ) {
-          // What the old roles could read is dropped, or refused when it is fetched again.
-          queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-          void queryClient.invalidateQueries();
+          void dropDataOfOldRights(queryClient);
         }
       }),
       // Requests take the open workspace's id, so this cache must stop before React unmounts it.
@@ -86,4 +84,13 @@ export class WorkspaceSync {
 function getRightsKey({ workspaces, workspaceId }: SessionState): string {
   const workspace = workspaces?.find(({ id }) => id === workspaceId);
   return JSON.stringify([workspace?.isAdmin, workspace?.dashboardRoles]);
+}
+
+/** What is on screen is fetched again, and refused if need be. The rest is removed. */
+async function dropDataOfOldRights(queryClient: QueryClient): Promise<void> {
+  const unobservedQueries: QueryFilters = { predicate: (query) => query.getObserversCount() === 0 };
+  queryClient.removeQueries(unobservedQueries);
+  await queryClient.invalidateQueries();
+  // A screen that the new rights have closed cancels its fetch, which leaves its data.
+  queryClient.removeQueries(unobservedQueries);
 }
