@@ -1,13 +1,14 @@
 """The first page of every column of a pipeline, in one statement."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import CompoundSelect, Select, union_all
+from sqlalchemy import Select
 from sqlmodel import col
 
 from crewlane.core.pagination import RowPage, encode_cursor
+from crewlane.core.per_value_queries import select_per_value
 from crewlane.deals.models import Deal
 from crewlane.leads.models import Lead
 
@@ -15,13 +16,13 @@ COLUMN_PAGE_SIZE = 20
 
 
 def select_first_pages(
-    cards: Select[Any], model: type[Lead | Deal], stages: Iterable[StrEnum]
-) -> CompoundSelect[Any]:
+    cards: Select[Any], model: type[Lead | Deal], stages: type[StrEnum]
+) -> Select[*tuple[Any, ...]]:
     """Each stage is read from the index by itself, so the time is independent of the table size."""
     newest_cards = cards.order_by(col(model.stage_changed_at).desc(), col(model.id).desc()).limit(
         COLUMN_PAGE_SIZE + 1
     )
-    statement = union_all(*(newest_cards.where(col(model.stage) == stage) for stage in stages))
+    statement = select_per_value(newest_cards, col(model.stage), stages)
     return statement.order_by(
         statement.selected_columns.stage_changed_at.desc(), statement.selected_columns.id.desc()
     )

@@ -18,7 +18,7 @@ from crewlane.workspaces.models import Membership
 
 OVERVIEW_RESULTS_PER_TYPE = 3
 # A word in more than about one message in this many is found without the index.
-RECENT_MESSAGES_PER_RESULT = 300
+RECENT_MESSAGES_PER_RESULT = 400
 MAX_RECENT_MESSAGES = 2500
 TICKET_KEY_PATTERN = re.compile(r"([A-Z0-9]{1,5})-([0-9]{1,9})")
 FIRST_PAGE_POSITION = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
