@@ -37,7 +37,13 @@ export default function TabHeader({ title, onTitlePress, children }: TabHeaderPr
           {workspace.name}
         </AppText>
         <View style={styles.titleRow}>
-          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7} style={layout.shrink}>
+          <AppText
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+            style={layout.shrink}
+          >
             {title}
           </AppText>
           {onTitlePress && <Icon name="chevron-down" />}
