@@ -7,9 +7,8 @@ import LiveTotals from './LiveTotals';
 import SendPrompt from './SendPrompt';
 import { layout, spacing } from '../../config/theme';
 import type { ApiForm } from '../../hooks/Common/useApiForm';
-import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import type { DraftActions } from '../../hooks/Sales/useBillingForm';
-import { useNeedsBillingProfile } from '../../hooks/Sales/useBillingProfile';
+import { useSendPrompt } from '../../hooks/Sales/useSendPrompt';
 import Button from '../Common/Button';
 import type { MenuAction } from '../Common/ConfirmingMenuButton';
 import FormScreen from '../Common/FormScreen';
@@ -35,13 +34,12 @@ export default function BillingEditor<Input extends FieldValues, Output>({
   children,
   ...screenProps
 }: BillingEditorProps<Input, Output>): ReactNode {
-  const needsBillingProfile = useNeedsBillingProfile();
-  const prompt = useDisclosure();
+  const prompt = useSendPrompt(form.submitForm, { needsConfirmation: Boolean(confirmation) });
 
   async function handleSubmit(): Promise<void> {
     // An invalid form is submitted at once, which shows its errors.
-    if ((needsBillingProfile || confirmation) && (await form.trigger())) {
-      prompt.open();
+    if (await form.trigger()) {
+      prompt.requestSend();
     } else {
       await form.submitForm();
     }
@@ -75,7 +73,7 @@ export default function BillingEditor<Input extends FieldValues, Output>({
         <View style={layout.screenContent}>{children}</View>
         <LineEditor />
       </FormScreen>
-      <SendPrompt prompt={prompt} confirmation={confirmation} onContinue={form.submitForm} />
+      <SendPrompt prompt={prompt} confirmation={confirmation} />
     </FormProvider>
   );
 }

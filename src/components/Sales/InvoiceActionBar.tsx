@@ -8,6 +8,7 @@ import { spacing } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useCreatePaymentLink, useIssueInvoice } from '../../hooks/Sales/useInvoices';
+import { useSendPrompt } from '../../hooks/Sales/useSendPrompt';
 import { getInvoiceTitle, OPEN_INVOICE_STATUSES } from '../../utils/salesLabels';
 import ActionBar from '../Common/ActionBar';
 import Button from '../Common/Button';
@@ -19,9 +20,9 @@ interface InvoiceActionBarProps {
 export default function InvoiceActionBar({ invoice }: InvoiceActionBarProps): ReactNode {
   const { id, status, paymentLinkUrl } = invoice;
   const navigation = useAppNavigation();
-  const issuePrompt = useDisclosure();
   const linkSheet = useDisclosure();
   const issuing = useIssueInvoice(id);
+  const issuePrompt = useSendPrompt(issuing.mutate, { needsConfirmation: true });
   const linkCreation = useCreatePaymentLink(id);
 
   if (status === 'draft') {
@@ -33,13 +34,13 @@ export default function InvoiceActionBar({ invoice }: InvoiceActionBarProps): Re
             variant="secondary"
             onPress={() => navigation.navigate('InvoiceForm', { invoiceId: id, source: invoice })}
           />
-          <Button label="Issue invoice" isLoading={issuing.isPending} onPress={issuePrompt.open} />
+          <Button
+            label="Issue invoice"
+            isLoading={issuing.isPending}
+            onPress={issuePrompt.requestSend}
+          />
         </ActionBar>
-        <SendPrompt
-          prompt={issuePrompt}
-          confirmation={ISSUE_CONFIRMATION}
-          onContinue={issuing.mutate}
-        />
+        <SendPrompt prompt={issuePrompt} confirmation={ISSUE_CONFIRMATION} />
       </>
     );
   }

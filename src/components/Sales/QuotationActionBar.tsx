@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import SendPrompt from './SendPrompt';
 import type { QuotationResponse } from '../../api/generated';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
-import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useHasPermission } from '../../hooks/Common/useSession';
-import { useNeedsBillingProfile } from '../../hooks/Sales/useBillingProfile';
 import { useConvertQuotation } from '../../hooks/Sales/useInvoices';
 import { useSendQuotation } from '../../hooks/Sales/useQuotations';
+import { useSendPrompt } from '../../hooks/Sales/useSendPrompt';
 import ActionBar from '../Common/ActionBar';
 import Button from '../Common/Button';
 import PendingSignatureBar from '../Signing/PendingSignatureBar';
@@ -25,12 +24,11 @@ export default function QuotationActionBar({
   const navigation = useAppNavigation();
   const canWrite = useHasPermission('write_sales');
   const canInvoice = useHasPermission('write_invoices');
-  const needsBillingProfile = useNeedsBillingProfile();
-  const prompt = useDisclosure();
   const sending = useSendQuotation(quotation.id);
   const conversion = useConvertQuotation(quotation.id);
   const { status, signingRequest } = quotation;
   const handleSend = (): void => sending.mutate(undefined, { onSuccess: onShareLink });
+  const prompt = useSendPrompt(handleSend, { needsConfirmation: false });
   const handleEdit = (): void =>
     navigation.navigate('QuotationForm', { quotationId: quotation.id, source: quotation });
 
@@ -67,10 +65,10 @@ export default function QuotationActionBar({
         <Button
           label="Send for signature"
           isLoading={sending.isPending}
-          onPress={needsBillingProfile ? prompt.open : handleSend}
+          onPress={prompt.requestSend}
         />
       </ActionBar>
-      <SendPrompt prompt={prompt} onContinue={handleSend} />
+      <SendPrompt prompt={prompt} />
     </>
   );
 }

@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
-import type { Disclosure } from '../../hooks/Common/useDisclosure';
 import { useWorkspace } from '../../hooks/Common/useSession';
-import { useNeedsBillingProfile } from '../../hooks/Sales/useBillingProfile';
+import type { SendPromptState } from '../../hooks/Sales/useSendPrompt';
 import ActionSheet from '../Common/ActionSheet';
 import AppText from '../Common/AppText';
 import ConfirmDialog from '../Common/ConfirmDialog';
@@ -18,44 +17,37 @@ export const ISSUE_CONFIRMATION = {
 };
 
 interface SendPromptProps {
-  prompt: Disclosure;
+  prompt: SendPromptState;
   confirmation?: MenuAction['confirmation'];
-  onContinue: () => void;
 }
 
 /** What is asked before sending or issuing: the missing billing profile, or else `confirmation`. */
-export default function SendPrompt({
-  prompt,
-  confirmation,
-  onContinue,
-}: SendPromptProps): ReactNode {
+export default function SendPrompt({ prompt, confirmation }: SendPromptProps): ReactNode {
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
-  if (!useNeedsBillingProfile()) {
+  if (confirmation && prompt.openQuestion === 'confirmation') {
     return (
-      confirmation && (
-        <ConfirmDialog
-          {...confirmation}
-          isOpen={prompt.isOpen}
-          onConfirm={onContinue}
-          onClose={prompt.close}
-        />
-      )
+      <ConfirmDialog
+        {...confirmation}
+        isOpen
+        onConfirm={prompt.sendDocument}
+        onClose={prompt.closeQuestion}
+      />
     );
   }
   return (
     <ActionSheet
       title="Add your billing details first?"
-      isOpen={prompt.isOpen}
+      isOpen={prompt.openQuestion === 'billingProfile'}
       actions={[
         {
           label: 'Add billing details',
           icon: 'receipt-text-outline',
           onPress: () => navigation.navigate('BillingProfile'),
         },
-        { label: 'Continue without them', icon: 'arrow-right', onPress: onContinue },
+        { label: 'Continue without them', icon: 'arrow-right', onPress: prompt.sendDocument },
       ]}
-      onClose={prompt.close}
+      onClose={prompt.closeQuestion}
     >
       <AppText color="textSecondary" style={styles.message}>
         Your address, tax number and payment instructions are fixed on a document when it goes out.

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   type BillingProfileResponse,
@@ -21,20 +21,14 @@ const billingProfileSchema = updateBillingProfileBody.extend({
 });
 
 /** Only an admin can read the profile. */
-export function useBillingProfile(): UseQueryResult<BillingProfileResponse> {
-  return useQuery({
-    queryKey: ['billingProfile'],
-    queryFn: ({ signal }) => getBillingProfile({ signal }),
-    enabled: useWorkspace().isAdmin,
-    meta: { refreshOn: ['billing_profile.changed', 'workspace.changed'] },
-  });
-}
+export const billingProfileQuery = queryOptions({
+  queryKey: ['billingProfile'],
+  queryFn: ({ signal }) => getBillingProfile({ signal }),
+  meta: { refreshOn: ['billing_profile.changed', 'workspace.changed'] },
+});
 
-/** Whether the user is an admin who is about to send the workspace's first document without one. */
-export function useNeedsBillingProfile(): boolean {
-  const { isAdmin, isCurrencyLocked } = useWorkspace();
-  const { data: profile } = useBillingProfile();
-  return isAdmin && !isCurrencyLocked && !profile?.isSaved;
+export function useBillingProfile(): UseQueryResult<BillingProfileResponse> {
+  return useQuery({ ...billingProfileQuery, enabled: useWorkspace().isAdmin });
 }
 
 export function useBillingProfileForm({
@@ -58,7 +52,7 @@ export function useBillingProfileForm({
       logoFileId: logo?.id ?? null,
     },
     mutationFn: updateBillingProfile,
-    onSuccess: (profile) => queryClient.setQueryData(['billingProfile'], profile),
+    onSuccess: (profile) => queryClient.setQueryData(billingProfileQuery.queryKey, profile),
     successMessage: 'Billing profile saved',
     onSaved: navigation.goBack,
   });

@@ -176,6 +176,24 @@ describe('quotations', () => {
     expect(await screen.findByRole('button', { name: 'Copy link' })).toBeOnTheScreen();
   });
 
+  test('the first send asks nothing when the billing profile is saved', async () => {
+    const { admin } = await launchAsAdmin(createDeal);
+    await admin.callApi('PUT', '/billing-profile', {
+      legalName: 'Ops Ltd',
+      address: '',
+      taxNumber: '',
+      paymentInstructions: '',
+      checkoutUrl: null,
+      logoFileId: null,
+    });
+    await startQuotation();
+    await fillLine(SETUP_LINE);
+
+    await pressControl('Send for signature');
+
+    expect(await screen.findByRole('button', { name: 'Copy link' })).toBeOnTheScreen();
+  });
+
   test('editing a sent quotation returns it to draft', async () => {
     await launchAsAdmin(createSentQuotation);
     await openSalesRecord('Quotes');
