@@ -1,6 +1,8 @@
 import { createHeadlessAuthBrowser } from '../headlessAuthBrowser';
+import { auditControls } from './auditControls';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserFilePicker, browserFileSystem } from './browserFiles';
+import { emulateFontScale } from './emulateFontScale';
 import { copyText } from '../../src/services/feedback';
 import type { Services } from '../../src/services/services';
 import { FakeMediaTransport } from '../fakeMediaTransport';
@@ -15,8 +17,8 @@ const PREVIEW_CSS = `
 `;
 
 /**
- * Returns the stand-ins that a browser needs. `?server=` names another API, and `?deny=camera` or
- * `?deny=microphone` refuses that permission to huddles.
+ * Returns the stand-ins that a browser needs. `?server=` names another API, `?fontScale=2` doubles
+ * the text size, and `?deny=camera` or `?deny=microphone` refuses that permission to huddles.
  */
 export function setUpBrowserPreview(): Partial<Services> {
   document.head.append(
@@ -24,6 +26,9 @@ export function setUpBrowserPreview(): Partial<Services> {
   );
   const parameters = new URLSearchParams(location.search);
   const serverUrl = parameters.get('server');
+  emulateFontScale(Number(parameters.get('fontScale') ?? 1));
+  // The screenshot script calls this.
+  Object.assign(window, { auditControls });
   return {
     ...(serverUrl && { serverUrl }),
     authBrowser: createHeadlessAuthBrowser(() => prompt('Sign in as', 'robin@halden.example')),

@@ -15,6 +15,8 @@ export type Scenarios = Record<string, (phone: Phone) => Promise<void>>;
 
 /** Drives the browser preview as a user would. */
 export class Phone {
+  /** The accessibility violations on the saved screens, each with the first screen that had it. */
+  readonly violations = new Map<string, string>();
   private headers: Record<string, string> = {};
 
   constructor(
@@ -22,10 +24,13 @@ export class Phone {
     readonly serverUrl: string,
     private readonly previewUrl: string,
     private readonly outputDirectory: string,
+    private readonly fontScale: number,
   ) {}
 
   async openApp(): Promise<void> {
-    await this.page.goto(`${this.previewUrl}/?server=${this.serverUrl}`);
+    await this.page.goto(
+      `${this.previewUrl}/?server=${this.serverUrl}&fontScale=${this.fontScale}`,
+    );
   }
 
   /** Opens the demo company as `login`, such as "maya". */
@@ -147,6 +152,10 @@ export class Phone {
   async saveScreenshot(name: string): Promise<void> {
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
     await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
+    // The server's own pages have no `auditControls`.
+    for (const violation of await this.page.evaluate<string[]>('window.auditControls?.() ?? []')) {
+      this.violations.set(violation, this.violations.get(violation) ?? name);
+    }
   }
 
   private async openFirstWorkspace({ token, user }: SessionResponse): Promise<void> {

@@ -1,4 +1,4 @@
-/** Usage: npm run screenshots -- [area[/scenario] ...] [--size regular|small] [--skip-build] */
+/** Usage: npm run screenshots -- [area[/scenario] ...] [--size regular|small|large-text] [--skip-build] */
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -12,9 +12,13 @@ import { buildPreview, servePreview } from './previewServer';
 const SCENARIO_DIRECTORY = path.resolve('dev/screenshots/scenarios');
 const ACTION_TIMEOUT_MS = 20_000;
 
+const REGULAR_SCREEN = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_SCREEN = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+
 const DEVICES = [
-  { name: 'regular', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-  { name: 'small', viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+  { name: 'regular', ...REGULAR_SCREEN, fontScale: 1 },
+  { name: 'small', ...SMALL_SCREEN, fontScale: 1 },
+  { name: 'large-text', ...REGULAR_SCREEN, fontScale: 2 },
 ];
 
 // Inter, where it is installed, stands in for the phones' system fonts.
@@ -32,6 +36,7 @@ async function openPage(
   const page = await browser.newPage({
     viewport,
     deviceScaleFactor: 2,
+    isMobile: true,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
   });
@@ -81,6 +86,7 @@ async function main(): Promise<void> {
         server.url,
         previewUrl,
         path.join('screenshots', device.name, area),
+        device.fontScale,
       );
       try {
         await runScenario(phone);
@@ -89,6 +95,10 @@ async function main(): Promise<void> {
         process.exitCode = 1;
         console.error(`${device.name} ${area}/${name} failed:`, error);
         await phone.saveScreenshot(`failed-${name}`);
+      }
+      for (const [violation, screenName] of phone.violations) {
+        process.exitCode = 1;
+        console.error(`${device.name} ${area}/${screenName}.png: ${violation}`);
       }
       await page.close();
     }

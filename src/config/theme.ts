@@ -65,6 +65,9 @@ export const motion = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+export const LARGE_FONT_SCALE = 1.5;
+/** Text in a bar that never scrolls away stops here, as in the platforms' own bars. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },

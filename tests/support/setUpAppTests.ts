@@ -1,8 +1,12 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import WebSocket from 'ws';
 
 globalThis.WebSocket = WebSocket;
+
+// The preset's window has fontScale=2.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 configure({ asyncUtilTimeout: 20_000 });
 

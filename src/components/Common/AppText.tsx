@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
   type ColorName,
@@ -16,6 +16,7 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
   /** For amounts, quantities and times that stand in a column. */
   isTabular?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export default function AppText({
@@ -24,12 +25,19 @@ export default function AppText({
   weight,
   align,
   isTabular,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  numberOfLines,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
+  // Enlarged text gets more lines, so that it is cut off no earlier than at the normal size.
+  const lineMultiplier = textProps.adjustsFontSizeToFit
+    ? 1
+    : Math.round(Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier));
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      numberOfLines={numberOfLines && numberOfLines * lineMultiplier}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -5,6 +5,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import PressableRow from './PressableRow';
 import { type ColorName, layout, sizes, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 
 interface PropertyRowProps {
   label: string;
@@ -22,9 +23,19 @@ export default function PropertyRow({
   leading,
   onPress,
 }: PropertyRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <PressableRow accessible aria-label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
-      <AppText variant="label" color="textMuted" style={styles.label}>
+    <PressableRow
+      accessible
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.row, isLargeText && styles.wrappedRow]}
+    >
+      <AppText
+        variant="label"
+        color="textMuted"
+        style={isLargeText ? styles.fullWidthLabel : styles.label}
+      >
         {label}
       </AppText>
       {leading && <View style={[layout.center, styles.leading]}>{leading}</View>}
@@ -38,6 +49,8 @@ export default function PropertyRow({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, minHeight: sizes.control, paddingVertical: spacing.sm, paddingRight: 10 },
+  wrappedRow: { flexWrap: 'wrap', rowGap: 0 },
   label: { width: '25%' },
+  fullWidthLabel: { width: '100%' },
   leading: { minWidth: 24 },
 });

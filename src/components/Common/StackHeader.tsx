@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import HeaderBar from './HeaderBar';
 import IconButton from './IconButton';
-import { spacing } from '../../config/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../config/theme';
 
 interface StackHeaderProps {
   /** Text, or inline text elements. */
@@ -34,11 +34,21 @@ export default function StackHeader({
         onPress={navigation.goBack}
       />
       <View style={styles.titles}>
-        <AppText role="heading" variant="headline" numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

@@ -7,7 +7,7 @@ import Avatar from './Avatar';
 import HeaderBar from './HeaderBar';
 import Icon from './Icon';
 import IconButton from './IconButton';
-import { layout, sizes, spacing } from '../../config/theme';
+import { layout, MAX_BAR_FONT_SCALE, sizes, spacing } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useCurrentUser, useWorkspace } from '../../hooks/Common/useSession';
 import { useUnreadNotificationCount } from '../../hooks/Notifications/useInbox';
@@ -33,13 +33,19 @@ export default function TabHeader({ title, onTitlePress, children }: TabHeaderPr
         onPress={onTitlePress}
         style={({ pressed }) => [styles.titles, pressed && onTitlePress && layout.pressed]}
       >
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {workspace.name}
         </AppText>
         <View style={styles.titleRow}>
           <AppText
             variant="title"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             adjustsFontSizeToFit
             minimumFontScale={0.7}
             style={layout.shrink}
