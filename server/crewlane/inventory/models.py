@@ -2,7 +2,16 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKeyConstraint, Index, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Column,
+    Computed,
+    ForeignKeyConstraint,
+    Index,
+    String,
+    UniqueConstraint,
+)
 from sqlmodel import Field, and_, col, text
 
 from crewlane.core.models import (
@@ -32,9 +41,19 @@ class InventoryCategory(WorkspaceRecord, table=True):
     name: str
 
 
+# Stored, since normalising every row is most of the time of a search.
+ITEM_SEARCH_TEXT = Column(
+    "search_text",
+    String,
+    Computed("normalize_search_text(name || ' ' || sku)", persisted=True),
+    nullable=False,
+)
+
+
 class InventoryItem(WorkspaceRecord, table=True):
     __tablename__ = "inventory_items"
     __table_args__ = (
+        ITEM_SEARCH_TEXT,
         ForeignKeyConstraint(
             ["workspace_id", "category_id", "category_name"],
             [f"inventory_categories.{column}" for column in ("workspace_id", "id", "name")],
@@ -43,7 +62,13 @@ class InventoryItem(WorkspaceRecord, table=True):
         CheckConstraint("quantity >= 0", name="quantity"),
         Index("uq_inventory_items_sku", "workspace_id", text("lower(sku)"), unique=True),
         Index(
-            "ix_inventory_items_list", "workspace_id", "is_archived", "category_name", "name", "id"
+            "ix_inventory_items_list",
+            "workspace_id",
+            "is_archived",
+            "category_name",
+            "name",
+            "id",
+            postgresql_include=["search_text"],
         ),
         Index(
             "ix_inventory_items_low_stock",

@@ -1,21 +1,21 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, true
+from sqlalchemy import BigInteger, ColumnElement, true
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.columns import get_response_columns
 from crewlane.core.constraints import flush_or_raise
 from crewlane.core.errors import NotFoundError
-from crewlane.core.pagination import PageRequest, fetch_page
+from crewlane.core.pagination import PageRequest, RowPage, fetch_page
 from crewlane.core.permissions import Permission
-from crewlane.core.text_search import build_contains_condition
 from crewlane.inventory.access import get_category, get_item_for_update
 from crewlane.inventory.errors import DuplicateSkuError
 from crewlane.inventory.events import notify_if_newly_low, record_inventory_change
 from crewlane.inventory.models import (
     IS_LOW_STOCK,
+    ITEM_SEARCH_TEXT,
     InventoryItem,
     MovementKind,
     StockCommitment,
@@ -50,6 +50,7 @@ _RESPONSE_COLUMNS: list[Any] = [
     IS_LOW_STOCK.label("is_low_stock"),
 ]
 _ITEM_RESPONSES = select(*_RESPONSE_COLUMNS).join_from(InventoryItem, _COMMITTED, true())
+_LIST_ORDER: list[Any] = [InventoryItem.category_name, InventoryItem.name, InventoryItem.id]
 
 
 async def list_items(
@@ -59,23 +60,23 @@ async def list_items(
     item_filter: InventoryItemFilter,
     page: PageRequest,
 ) -> InventoryItemPage:
-    statement = _ITEM_RESPONSES.where(
-        InventoryItem.workspace_id == membership.workspace_id,
-        InventoryItem.is_archived == item_filter.is_archived,
-    )
+    conditions = [
+        col(InventoryItem.workspace_id) == membership.workspace_id,
+        col(InventoryItem.is_archived) == item_filter.is_archived,
+    ]
     if item_filter.category_id is not None:
         category = await get_category(
             session, membership=membership, category_id=item_filter.category_id
         )
-        statement = statement.where(InventoryItem.category_name == category.name)
+        conditions.append(col(InventoryItem.category_name) == category.name)
     if item_filter.is_low_stock:
-        statement = statement.where(IS_LOW_STOCK)
-    statement = statement.where(
-        build_contains_condition(item_filter.query, col(InventoryItem.name), col(InventoryItem.sku))
-    )
-    order_by: list[Any] = [InventoryItem.category_name, InventoryItem.name, InventoryItem.id]
+        conditions.append(IS_LOW_STOCK)
+    if item_filter.query:
+        return await _search_items(session, conditions, query=item_filter.query, page=page)
     return InventoryItemPage.model_validate(
-        await fetch_page(session, statement, page=page, order_by=order_by)
+        await fetch_page(
+            session, _ITEM_RESPONSES.where(*conditions), page=page, order_by=_LIST_ORDER
+        )
     )
 
 
@@ -129,6 +130,21 @@ async def update_item(
     await _save_item(session, item)
     await notify_if_newly_low(session, item=item, was_low_stock=was_low_stock)
     return await get_item(session, membership=membership, item_id=item_id)
+
+
+async def _search_items(
+    session: AsyncSession, conditions: list[ColumnElement[bool]], *, query: str, page: PageRequest
+) -> InventoryItemPage:
+    """Find the page in the list's index alone, and only then read its rows from the table."""
+    matches = select(*_LIST_ORDER).where(*conditions)
+    for word in query.split():
+        # As a subquery, the word is normalised once and not for each row.
+        normalized_word = select(func.normalize_search_text(word)).scalar_subquery()
+        matches = matches.where(func.strpos(ITEM_SEARCH_TEXT, normalized_word) > 0)
+    keys: RowPage[Any] = await fetch_page(session, matches, page=page, order_by=_LIST_ORDER)
+    is_on_page = col(InventoryItem.id).in_([key.id for key in keys.items])
+    rows = await session.exec(_ITEM_RESPONSES.where(*conditions, is_on_page).order_by(*_LIST_ORDER))
+    return InventoryItemPage.model_validate(RowPage(rows.all(), keys.next_cursor))
 
 
 async def _save_item(session: AsyncSession, item: InventoryItem) -> None:

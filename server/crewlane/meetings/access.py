@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists
+from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,8 +21,11 @@ def build_meeting_access_condition(membership: Membership) -> ColumnElement[bool
 
 
 def build_participant_condition(user_id: UUID) -> ColumnElement[bool]:
-    is_invitee = exists().where(IS_INVITEE_OF_MEETING, col(MeetingInvitee.user_id) == user_id)
-    return or_(Meeting.created_by == user_id, is_invitee)
+    # Under OR, PostgreSQL may answer EXISTS by hashing every invitation of the workspace.
+    invitee_id = select(MeetingInvitee.user_id).where(
+        IS_INVITEE_OF_MEETING, MeetingInvitee.user_id == user_id
+    )
+    return or_(Meeting.created_by == user_id, invitee_id.scalar_subquery().is_not(None))
 
 
 async def get_meeting(

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam
+from sqlalchemy.orm import joinedload
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,6 +17,8 @@ from crewlane.workspaces.models import Membership
 _TICKET_FOR_UPDATE = (
     select(Ticket, Project)
     .join(Project)
+    # Saves `freeze_ended_cycles` a statement.
+    .options(joinedload(Ticket.cycle))  # type: ignore[arg-type]
     .where(Ticket.workspace_id == bindparam("workspace_id"), Ticket.id == bindparam("ticket_id"))
     # The project is locked first, as by every other write of its tickets.
     .with_for_update(of=[Project, Ticket], key_share=True)

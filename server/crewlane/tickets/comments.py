@@ -17,6 +17,7 @@ from crewlane.notifications.service import (
     delete_notifications,
     replace_notification_bodies,
 )
+from crewlane.projects.access import check_not_archived, get_project
 from crewlane.tickets.access import get_ticket, get_writable_ticket
 from crewlane.tickets.events import format_ticket_key
 from crewlane.tickets.models import Comment, Ticket
@@ -30,7 +31,7 @@ async def list_comments(
     ticket = await get_ticket(session, membership=membership, ticket_id=ticket_id)
     return await fetch_page(
         session,
-        select(Comment).where(_is_comment_of(ticket)),
+        select(Comment).where(_build_ticket_condition(ticket)),
         page=page,
         order_by=[col(Comment.created_at), col(Comment.id)],
         is_descending=True,
@@ -38,7 +39,7 @@ async def list_comments(
 
 
 async def count_comments(session: AsyncSession, *, ticket: Ticket) -> int:
-    return (await session.exec(select(func.count()).where(_is_comment_of(ticket)))).one()
+    return (await session.exec(select(func.count()).where(_build_ticket_condition(ticket)))).one()
 
 
 async def create_comment(
@@ -50,7 +51,7 @@ async def create_comment(
     ):
         return existing_comment
     commenter_ids = await session.exec(
-        select(Comment.author_id).where(_is_comment_of(ticket)).distinct()
+        select(Comment.author_id).where(_build_ticket_condition(ticket)).distinct()
     )
     comment = Comment(
         id=request.client_id,
@@ -120,6 +121,10 @@ async def _get_own_comment(
         record_id=comment_id,
         for_update=True,
     )
+    ticket = await get_ticket(session, membership=membership, ticket_id=comment.ticket_id)
+    check_not_archived(
+        await get_project(session, membership=membership, project_id=ticket.project_id)
+    )
     if comment.author_id != membership.user_id:
         raise PermissionDeniedError(
             f"user_id={membership.user_id} did not write comment_id={comment_id}",
@@ -128,7 +133,7 @@ async def _get_own_comment(
     return comment
 
 
-def _is_comment_of(ticket: Ticket) -> ColumnElement[bool]:
+def _build_ticket_condition(ticket: Ticket) -> ColumnElement[bool]:
     return and_(Comment.workspace_id == ticket.workspace_id, Comment.ticket_id == ticket.id)
 
 

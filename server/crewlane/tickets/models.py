@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import Field, text
+from sqlmodel import Field, Relationship, text
 
 from crewlane.core.models import (
     WorkspaceRecord,
@@ -14,6 +14,7 @@ from crewlane.core.models import (
     create_member_foreign_key,
     create_record_foreign_key,
 )
+from crewlane.projects.models import Cycle
 
 
 class TicketStatus(StrEnum):
@@ -61,6 +62,8 @@ class Ticket(WorkspaceRecord, table=True):
         CheckConstraint("points BETWEEN 0 AND 21", name="points"),
         CheckConstraint("(status = 'done') = (completed_at IS NOT NULL)", name="completed_at"),
         Index("ix_tickets_completed_at", "workspace_id", "completed_at"),
+        # The unfiltered totals read every row. Without a unique column this index is deduplicated.
+        Index("ix_tickets_totals", "workspace_id", "project_id", "status", "points"),
         _create_column_index("board"),
         _create_column_index("cycle", "cycle_id"),
         _create_column_index("module", "module_id"),
@@ -88,6 +91,8 @@ class Ticket(WorkspaceRecord, table=True):
     sort_key: float
     source_message_id: UUID | None = None
     created_by: UUID
+
+    cycle: Cycle | None = Relationship(sa_relationship_kwargs={"viewonly": True, "lazy": "raise"})
 
 
 class TicketTombstone(WorkspaceRow, table=True):

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import TextClause
 from sqlmodel import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,10 +13,12 @@ from crewlane.tickets.models import TicketStatus
 SORT_KEY_STEP = 1024.0
 MIN_SORT_KEY_GAP = 0.001
 
-_IN_COLUMN = "workspace_id = :workspace_id AND project_id = :project_id AND status = :status"
+_IN_COLUMN = "workspace_id = :workspace_id AND project_id = :project_id AND status = :column"
 
 _SELECT_LAST_KEY = text(f"SELECT coalesce(max(sort_key), 0) FROM tickets WHERE {_IN_COLUMN}")
-_SELECT_FIRST_KEY = text(f"SELECT min(sort_key) FROM tickets WHERE {_IN_COLUMN}")
+_SELECT_TOP_KEY = text(
+    f"(SELECT coalesce(min(sort_key) - {SORT_KEY_STEP}, 0) FROM tickets WHERE {_IN_COLUMN})"
+)
 
 _SELECT_NEIGHBOUR_KEYS = text(f"""
     SELECT status, sort_key, (
@@ -39,10 +42,7 @@ _REBALANCE_COLUMN = text(f"""
 async def get_top_sort_key(
     session: AsyncSession, *, project: Project, status: TicketStatus
 ) -> float:
-    first_key: float | None = await session.scalar(
-        _SELECT_FIRST_KEY, _get_column_parameters(project, status)
-    )
-    return 0.0 if first_key is None else first_key - SORT_KEY_STEP
+    return float(await session.scalar(_SELECT_TOP_KEY, _get_column_parameters(project, status)))
 
 
 async def get_last_sort_key(
@@ -58,13 +58,18 @@ async def allocate_sort_key(
     status: TicketStatus,
     ticket_id: UUID,
     previous_ticket_id: UUID | None,
-) -> float:
-    """Return a key below `previous_ticket_id`, or the top one if that card has left the column."""
+) -> float | TextClause:
+    """Return a key below `previous_ticket_id`, or the top one if that card has left the column.
+
+    The top key is a subquery for the caller's UPDATE, which saves a statement.
+    """
+    column_parameters = _get_column_parameters(project, status)
+    top_key = _SELECT_TOP_KEY.bindparams(**column_parameters)
     if previous_ticket_id is None:
-        return await get_top_sort_key(session, project=project, status=status)
+        return top_key
     connection = await session.connection()
     parameters = {
-        **_get_column_parameters(project, status),
+        **column_parameters,
         "ticket_id": ticket_id,
         "previous_ticket_id": previous_ticket_id,
     }
@@ -72,7 +77,7 @@ async def allocate_sort_key(
     if previous is None:
         raise TicketNotFoundError(previous_ticket_id, field="previousTicketId")
     if previous.status != status:
-        return await get_top_sort_key(session, project=project, status=status)
+        return top_key
     if previous.next_sort_key is None:
         return float(previous.sort_key) + SORT_KEY_STEP
     if previous.next_sort_key - previous.sort_key < MIN_SORT_KEY_GAP:
@@ -82,4 +87,4 @@ async def allocate_sort_key(
 
 
 def _get_column_parameters(project: Project, status: TicketStatus) -> dict[str, object]:
-    return {"workspace_id": project.workspace_id, "project_id": project.id, "status": status.value}
+    return {"workspace_id": project.workspace_id, "project_id": project.id, "column": status.value}

@@ -4,7 +4,6 @@ from collections import Counter
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -22,18 +21,6 @@ from crewlane.workspaces.models import Membership
 PROGRESS_FIELDS = frozenset({"cycle_id", "assignee_id", "points", "completed_at"})
 
 
-_ENDED_CYCLES_WITHOUT_SNAPSHOT = (
-    select(Cycle)
-    .outerjoin(CycleSnapshot)
-    .where(
-        Cycle.workspace_id == bindparam("workspace_id"),
-        col(Cycle.id).in_(bindparam("cycle_ids")),
-        col(Cycle.end_date) < bindparam("today"),
-        col(CycleSnapshot.cycle_id).is_(None),
-    )
-)
-
-
 async def get_cycle_progress(
     session: AsyncSession, *, membership: Membership, cycle_id: UUID
 ) -> CycleProgress:
@@ -42,9 +29,7 @@ async def get_cycle_progress(
         session, cycle=cycle, time_zone=membership.workspace.time_zone
     )
     open_ticket_count = figures.ticket_count - figures.completed_ticket_count
-    if snapshot := await session.get(
-        CycleSnapshot, {"workspace_id": cycle.workspace_id, "cycle_id": cycle_id}
-    ):
+    if snapshot := await _find_snapshot(session, cycle=cycle):
         figures = CycleFigures.model_validate(snapshot.figures)
     return CycleProgress(**dict(figures), open_ticket_count=open_ticket_count)
 
@@ -57,15 +42,13 @@ async def freeze_ended_cycles(
     Until the first such change after its end, a cycle's tickets still are its final state. So the
     snapshot is exact without a job that runs at midnight.
     """
-    if not any(cycle_ids):
-        return
     time_zone = membership.workspace.time_zone
-    parameters = {
-        "workspace_id": membership.workspace_id,
-        "cycle_ids": list(cycle_ids - {None}),
-        "today": get_today(time_zone),
-    }
-    for cycle in (await session.exec(_ENDED_CYCLES_WITHOUT_SNAPSHOT, params=parameters)).all():
+    for cycle_id in cycle_ids - {None}:
+        cycle = await session.get_one(
+            Cycle, {"workspace_id": membership.workspace_id, "id": cycle_id}
+        )
+        if cycle.end_date >= get_today(time_zone) or await _find_snapshot(session, cycle=cycle):
+            continue
         figures = await _calculate_figures(session, cycle=cycle, time_zone=time_zone)
         session.add(
             CycleSnapshot(
@@ -102,6 +85,12 @@ async def carry_over_tickets(
         session, membership=membership, tickets=tickets, values={"cycle_id": target_cycle_id}
     )
     return len(tickets)
+
+
+async def _find_snapshot(session: AsyncSession, *, cycle: Cycle) -> CycleSnapshot | None:
+    return await session.get(
+        CycleSnapshot, {"workspace_id": cycle.workspace_id, "cycle_id": cycle.id}
+    )
 
 
 async def _calculate_figures(

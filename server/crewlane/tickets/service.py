@@ -1,7 +1,8 @@
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.chat.access import build_channel_access_condition, get_message
@@ -109,7 +110,8 @@ async def update_ticket(
             ticket_id=ticket_id,
             previous_ticket_id=request.previous_ticket_id,
         )
-    ticket.sqlmodel_update(values)
+    if values:
+        await _write_values(session, ticket=ticket, values=values)
     record_ticket_change(session, ticket)
     if "assignee_id" in values:
         await notify_assignee(session, membership=membership, project=project, ticket=ticket)
@@ -136,6 +138,18 @@ async def delete_ticket(session: AsyncSession, *, membership: Membership, ticket
 
 def get_completion_time(status: TicketStatus) -> datetime | None:
     return get_current_time() if status == TicketStatus.DONE else None
+
+
+async def _write_values(session: AsyncSession, *, ticket: Ticket, values: dict[str, Any]) -> None:
+    """Unlike a flush, this reads a computed `sort_key` back in the same statement."""
+    statement = (
+        update(Ticket)
+        .where(col(Ticket.workspace_id) == ticket.workspace_id, col(Ticket.id) == ticket.id)
+        .values(values)
+        .returning(Ticket)
+        .execution_options(synchronize_session=False, populate_existing=True)
+    )
+    (await session.exec(statement)).one()
 
 
 async def _find_readable_source(

@@ -1,3 +1,4 @@
+from dev.statement_counter import record_statements
 from tests.board.support import (
     create_cycle,
     create_module,
@@ -72,6 +73,26 @@ async def test_card_goes_to_the_top_when_its_neighbour_has_left_the_column(admin
     await update_ticket(admin, ticket, status="review", previousTicketId=neighbour["id"])
 
     assert await list_titles(admin, project, status="review") == ["Retry pairing", "Other"]
+
+
+async def test_moved_card_is_returned_with_the_top_sort_key(admin, project, ticket):
+    top_card = await create_ticket(admin, project, status="review")
+
+    result = await update_ticket(admin, ticket, status="review")
+
+    assert result["sortKey"] < top_card["sortKey"]
+
+
+async def test_completing_a_ticket_of_an_open_cycle_adds_no_statement(admin, project):
+    cycle = await create_cycle(admin, project)
+    ticket = await create_ticket(admin, project, cycleId=cycle["id"])
+    with record_statements() as rename_statements:
+        await update_ticket(admin, ticket, title="Renamed")
+
+    with record_statements() as move_statements:
+        await update_ticket(admin, ticket, status="done")
+
+    assert len(move_statements) == len(rename_statements)
 
 
 async def test_statement_count_is_independent_of_card_count(admin, project):

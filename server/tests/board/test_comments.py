@@ -50,3 +50,12 @@ async def test_editing_a_comment_rewrites_its_notification(admin, member, ticket
 
     [notification] = await admin.list_items("/notifications")
     assert notification["body"] == "Ask me for the code"
+
+
+async def test_archived_project_refuses_comment_changes(admin, project, ticket):
+    path = f"/comments/{(await create_comment(admin, ticket))['id']}"
+    await admin.patch(f"/projects/{project['id']}", json={"isArchived": True})
+
+    responses = [await admin.patch(path, json={"body": "Later"}), await admin.delete(path)]
+
+    assert {response.status_code for response in responses} == {409}

@@ -49,9 +49,9 @@ async def test_done_sets_completed_at(admin, ticket):
 async def test_saving_done_again_keeps_completed_at(admin, project):
     ticket = await create_ticket(admin, project, status="done")
 
-    assert (await update_ticket(admin, ticket, status="done"))["completedAt"] == ticket[
-        "completedAt"
-    ]
+    result = await update_ticket(admin, ticket, status="done")
+
+    assert result["completedAt"] == ticket["completedAt"]
 
 
 async def test_leaving_done_clears_completed_at(admin, project):

@@ -68,6 +68,14 @@ async def test_search_matches_words_of_name_and_sku(admin, query, expected):
     assert await list_names(admin, query=query) == expected
 
 
+async def test_search_results_are_in_list_order_across_pages(admin):
+    category = await create_category(admin)
+    for name in ["Wing nut", "Bolt", "Cap nut", "Lock nut"]:
+        await create_item(admin, name=name, categoryId=category["id"])
+
+    assert await list_names(admin, query="nut", limit=2) == ["Cap nut", "Lock nut", "Wing nut"]
+
+
 async def test_low_stock_filter_leaves_out_archived_items(admin):
     await create_item(admin, name="Low", quantity=1)
     await create_item(admin, name="Plenty")
