@@ -34,6 +34,7 @@ class Announcement:
 
 INVITATION = Announcement("Invitation", "invited you to", "REQUEST")
 CHANGE = Announcement("Updated", "updated", "REQUEST")
+HANDOVER = Announcement("New organiser", "changed the organiser of", "REQUEST")
 CANCELLATION = Announcement("Cancelled", "cancelled", "CANCEL")
 REMOVAL = Announcement("Cancelled", "removed you from", "CANCEL")
 
@@ -48,9 +49,11 @@ async def announce_meeting(
 ) -> None:
     """Nothing is sent for a meeting that is over, since editing it only corrects the record."""
     recipient_ids = {invitee.user_id for invitee in recipients}
-    if announcement in (CHANGE, CANCELLATION):
+    if announcement in (CHANGE, HANDOVER, CANCELLATION):
         recipient_ids.add(meeting.created_by)
-    recipient_ids.discard(membership.user_id)
+    # Any other actor is an invited admin, whose calendar needs the new version too.
+    if membership.user_id == meeting.created_by and announcement != HANDOVER:
+        recipient_ids.discard(membership.user_id)
     if not recipient_ids or meeting.ends_at <= get_current_time():
         return
     if announcement != REMOVAL:

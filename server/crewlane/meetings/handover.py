@@ -5,8 +5,9 @@ from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.clock import get_current_time
+from crewlane.meetings.announcements import HANDOVER, announce_meeting
 from crewlane.meetings.events import record_meeting_change
-from crewlane.meetings.models import Meeting
+from crewlane.meetings.models import Meeting, Rsvp
 from crewlane.meetings.schedule import build_ends_after_condition
 from crewlane.workspaces.models import Membership
 
@@ -28,7 +29,17 @@ async def transfer_open_records(
         .where(build_open_condition(membership.workspace_id, user_id))
         .with_for_update(key_share=True)
     )
-    for meeting in await session.exec(statement):
+    for meeting in (await session.exec(statement)).all():
         meeting.created_by = successor_id
         meeting.revision += 1
+        for invitee in meeting.invitees:
+            if invitee.user_id == successor_id:
+                invitee.rsvp = Rsvp.ACCEPTED
         record_meeting_change(session, meeting)
+        await announce_meeting(
+            session,
+            membership=membership,
+            meeting=meeting,
+            announcement=HANDOVER,
+            recipients=[invitee for invitee in meeting.invitees if invitee.user_id != user_id],
+        )

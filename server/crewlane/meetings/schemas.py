@@ -11,6 +11,7 @@ from crewlane.tickets.models import TicketStatus
 from crewlane.tickets.schemas import TicketTitle
 
 MAX_INVITEE_COUNT = 100
+MAX_NOTES_LENGTH = 20_000
 MAX_MEETING_DURATION = timedelta(days=14)
 
 MeetingTitle = Annotated[RequiredText, Field(max_length=200)]
@@ -21,6 +22,7 @@ InviteeIds = Annotated[
     AfterValidator(lambda user_ids: list(dict.fromkeys(user_ids))),
 ]
 Location = Annotated[Text, Field(max_length=300)]
+Notes = Annotated[Text, Field(max_length=MAX_NOTES_LENGTH)]
 
 
 class MeetingCreate(ApiModel):
@@ -42,7 +44,10 @@ class MeetingUpdate(PatchRequest):
     invitee_ids: InviteeIds = OMITTED
     location: Location = OMITTED
     channel_id: UUID | None = OMITTED
-    notes: Annotated[Text, Field(max_length=20_000)] = OMITTED
+    notes: Notes = OMITTED
+    base_notes: Annotated[
+        Notes, Field(description="The notes that the edit began from. Later changes are kept.")
+    ] = OMITTED
 
 
 class RsvpRequest(ApiModel):

@@ -21,6 +21,7 @@ from crewlane.meetings.announcements import (
 )
 from crewlane.meetings.events import record_meeting_change
 from crewlane.meetings.models import Meeting, MeetingInvitee, Rsvp
+from crewlane.meetings.notes import merge_notes
 from crewlane.meetings.schemas import (
     MAX_MEETING_DURATION,
     MeetingCreate,
@@ -93,11 +94,13 @@ async def update_meeting(
     session: AsyncSession, *, membership: Membership, meeting_id: UUID, request: MeetingUpdate
 ) -> Meeting:
     meeting = await get_writable_meeting(session, membership=membership, meeting_id=meeting_id)
-    values = {
-        name: value
-        for name, value in request.get_changes().items()
-        if value != getattr(meeting, name)
-    }
+    changes = request.get_changes()
+    base_notes = changes.pop("base_notes", meeting.notes)
+    if "notes" in changes:
+        changes["notes"] = merge_notes(
+            base_notes=base_notes, stored_notes=meeting.notes, edited_notes=request.notes
+        )
+    values = {name: value for name, value in changes.items() if value != getattr(meeting, name)}
     invitee_ids = values.pop("invitee_ids", meeting.invitee_ids)
     _check_times(request.starts_at or meeting.starts_at, request.ends_at or meeting.ends_at)
     await _check_references(

@@ -57,6 +57,35 @@ async def test_replaced_invitee_gets_a_cancellation_without_the_new_content(
     assert await member.list_items("/notifications") == []
 
 
+async def test_invited_admin_is_mailed_their_own_change(api, admin, member):
+    meeting = await create_meeting(member, admin)
+
+    await update_meeting(admin, meeting, location="Showroom")
+
+    assert (await list_calendar_mail(api, admin))[-1] == ("Updated: Planning", "REQUEST", 1)
+
+
+async def test_handover_mails_the_new_organiser_to_the_remaining_participants(
+    api, admin, member, colleague
+):
+    await create_meeting(member, admin)
+
+    await admin.delete(f"/members/{member.user_id}", params={"successorId": colleague.user_id})
+
+    for client in (admin, colleague):
+        [attachment] = (await api.list_mail(client.email))[-1].iter_attachments()
+        event = parse_event(attachment.get_content())
+        assert (event["organizer"], event["sequence"]) == (f"mailto:{colleague.email}", 1)
+
+
+async def test_handover_mails_nothing_to_the_removed_organiser(api, admin, member):
+    await create_meeting(member, member)
+
+    await admin.delete(f"/members/{member.user_id}", params={"successorId": admin.user_id})
+
+    assert await list_calendar_mail(api, member) == []
+
+
 async def test_unverified_address_gets_no_mail(api, admin):
     invitee = await sign_up(api)
     await api.join_workspace(invitee, admin)

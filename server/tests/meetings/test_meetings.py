@@ -98,9 +98,9 @@ async def test_statement_count_is_independent_of_page_size(admin, member, meetin
 async def test_renaming_keeps_the_rsvp(admin, member, meeting):
     await set_rsvp(member, meeting, "accepted")
 
-    assert (await update_meeting(admin, meeting, title="Renamed"))["invitees"][0][
-        "rsvp"
-    ] == "accepted"
+    result = await update_meeting(admin, meeting, title="Renamed")
+
+    assert result["invitees"][0]["rsvp"] == "accepted"
 
 
 async def test_moving_asks_for_a_new_rsvp(admin, member, meeting):
