@@ -61,6 +61,7 @@ class Runtime:
 
     @asynccontextmanager
     async def _run_transaction(self, session: AsyncSession) -> AsyncIterator[AsyncSession]:
+        session.info["runtime"] = self
         async with session:
             yield session
             changed_workspace_ids = await write_pending_events(session)
@@ -69,3 +70,11 @@ class Runtime:
             await self.publish_message(EVENT_SIGNAL_CHANNEL, str(workspace_id))
         for task in get_deferred_tasks(session):
             self.services.task_queue.enqueue_task(task)
+
+
+def begin_autonomous_transaction(
+    session: AsyncSession,
+) -> AbstractAsyncContextManager[AsyncSession]:
+    """`Runtime.begin_autonomous_transaction`, for a service that has only its caller's session."""
+    runtime: Runtime = session.info["runtime"]
+    return runtime.begin_autonomous_transaction()

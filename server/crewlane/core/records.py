@@ -1,8 +1,9 @@
-"""Loading and deleting one `WorkspaceRecord`."""
+"""Loading, inserting and deleting one `WorkspaceRecord`."""
 
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -33,6 +34,20 @@ async def get_record(
             f"{model.__name__} id={record_id} is not in workspace_id={workspace_id}"
         )
     return record
+
+
+async def insert_record_once(session: AsyncSession, record: RecordT) -> RecordT:
+    """Insert `record` unless its id exists, and return the stored row."""
+    model = type(record)
+    statement = (
+        insert(model)
+        .values(dict(record))
+        .on_conflict_do_nothing(index_elements=["workspace_id", "id"])
+        .returning(model)
+    )
+    return await session.scalar(statement) or await get_record(
+        session, model, workspace_id=record.workspace_id, record_id=record.id
+    )
 
 
 async def delete_unreferenced_record(

@@ -107,6 +107,23 @@ async def deduct_stock(
         )
 
 
+async def restore_stock(
+    session: AsyncSession, *, membership: Membership, quantities: Mapping[UUID, int], note: str
+) -> None:
+    """Put back what `deduct_stock` took. The caller checks the permission."""
+    for item in await get_items_for_update(
+        session, workspace_id=membership.workspace_id, item_ids=list(quantities)
+    ):
+        await _set_quantity(
+            session,
+            membership=membership,
+            item=item,
+            quantity=item.quantity + quantities[item.id],
+            kind=MovementKind.RECEIVED,
+            note=note,
+        )
+
+
 async def set_stock_commitments(
     session: AsyncSession, *, workspace_id: UUID, source_id: UUID, quantities: Mapping[UUID, int]
 ) -> None:

@@ -16,7 +16,6 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
   /** For amounts, quantities and times that stand in a column. */
   isTabular?: boolean;
-  maxFontSizeMultiplier?: number;
 }
 
 export default function AppText({
@@ -25,18 +24,19 @@ export default function AppText({
   weight,
   align,
   isTabular,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier,
   numberOfLines,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
+  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
   // Enlarged text gets more lines, so that it is cut off no earlier than at the normal size.
   const lineMultiplier = textProps.adjustsFontSizeToFit
     ? 1
-    : Math.round(Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier));
+    : Math.round(Math.min(PixelRatio.getFontScale(), maxFontScale));
   return (
     <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontScale}
       numberOfLines={numberOfLines && numberOfLines * lineMultiplier}
       style={[
         typography[variant],
