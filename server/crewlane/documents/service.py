@@ -11,11 +11,9 @@ from crewlane.documents.events import record_entry_change
 from crewlane.documents.models import Document
 from crewlane.documents.schemas import DocumentUpdate, DocumentUpload
 from crewlane.files.models import FileAsset
-from crewlane.files.service import store_file
+from crewlane.files.service import UNKNOWN_MEDIA_TYPE, store_file
 from crewlane.integrations.file_storage import FileStorage
 from crewlane.workspaces.models import Membership
-
-UNKNOWN_MEDIA_TYPE = "application/octet-stream"
 
 
 async def create_document(

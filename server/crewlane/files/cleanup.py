@@ -1,12 +1,17 @@
 from collections.abc import Collection
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, true
 from sqlmodel import SQLModel, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from crewlane.core.clock import get_current_time
 from crewlane.core.deferred_tasks import defer_task
 from crewlane.files.models import FileAsset, StorageDeletion
+from crewlane.runtime import begin_autonomous_transaction
+
+MAX_UPLOAD_DURATION = timedelta(hours=1)
 
 
 async def delete_files_if_unreferenced(
@@ -32,6 +37,21 @@ def queue_storage_deletions(session: AsyncSession, *, storage_keys: list[str]) -
     if storage_keys:
         session.add_all(StorageDeletion(storage_key=key) for key in storage_keys)
         defer_task(session, "process_storage_deletions")
+
+
+async def delete_content_unless_committed(
+    session: AsyncSession, *, storage_keys: list[str]
+) -> None:
+    """Call this before saving `storage_keys`, so that a rollback or a crash leaves no content.
+
+    The deletions are committed at once, and withdrawn in the transaction of `session`.
+    """
+    not_before = get_current_time() + MAX_UPLOAD_DURATION
+    deletions = [StorageDeletion(storage_key=key, not_before=not_before) for key in storage_keys]
+    async with begin_autonomous_transaction(session) as autonomous_session:
+        autonomous_session.add_all(deletions)
+    deletion_ids = [deletion.id for deletion in deletions]
+    await session.exec(delete(StorageDeletion).where(col(StorageDeletion.id).in_(deletion_ids)))
 
 
 def build_unreferenced_condition() -> ColumnElement[bool]:

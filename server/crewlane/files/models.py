@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from crewlane.core.models import Record, WorkspaceRecord, create_member_foreign_key
@@ -26,8 +27,10 @@ class FileAsset(WorkspaceRecord, table=True):
 
 
 class StorageDeletion(Record, table=True):
-    """Stored content whose record is gone, until the worker has deleted it."""
+    """Stored content that has no record, until the worker has deleted it."""
 
     __tablename__ = "storage_deletions"
 
     storage_key: str
+    # Set while an upload may still commit its record. None is due at once.
+    not_before: datetime | None = None

@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.errors import PayloadTooLargeError
 from crewlane.core.images import create_thumbnail
+from crewlane.files.cleanup import delete_content_unless_committed
 from crewlane.files.errors import UploadNotFoundError
 from crewlane.files.models import FileAsset
 from crewlane.integrations.file_storage import FileStorage
@@ -19,6 +20,7 @@ MAX_FILE_BYTES = 25 * 1024 * 1024
 # The file plus its multipart framing and text fields.
 MAX_UPLOAD_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024
 THUMBNAIL_EDGE_PIXELS = 720
+UNKNOWN_MEDIA_TYPE = "application/octet-stream"
 
 
 async def store_file(
@@ -41,9 +43,12 @@ async def store_file(
     file = FileAsset(
         workspace_id=workspace_id,
         name=name,
-        mime=mime or "application/octet-stream",
+        mime=mime or UNKNOWN_MEDIA_TYPE,
         size_bytes=size_bytes,
         uploaded_by=uploaded_by,
+    )
+    await delete_content_unless_committed(
+        session, storage_keys=[file.storage_key, file.thumbnail_storage_key]
     )
     await asyncio.to_thread(_save_content, storage, file, content)
     session.add(file)

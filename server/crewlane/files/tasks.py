@@ -21,7 +21,13 @@ async def delete_unreferenced_files(runtime: Runtime) -> None:
 
 
 async def process_storage_deletions(runtime: Runtime) -> None:
-    statement = select(StorageDeletion).limit(DELETION_BATCH_SIZE).with_for_update(skip_locked=True)
+    not_before = col(StorageDeletion.not_before)
+    statement = (
+        select(StorageDeletion)
+        .where(not_before.is_(None) | (not_before <= get_current_time()))
+        .limit(DELETION_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
     async with runtime.begin_unscoped_transaction() as session:
         for deletion in (await session.exec(statement)).all():
             await asyncio.to_thread(runtime.services.file_storage.delete_file, deletion.storage_key)

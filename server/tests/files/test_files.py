@@ -11,8 +11,8 @@ from sqlmodel import select
 
 from crewlane.core.clock import get_current_time
 from crewlane.files.models import FileAsset
-from crewlane.files.service import MAX_FILE_BYTES
-from crewlane.files.tasks import delete_unreferenced_files
+from crewlane.files.service import MAX_FILE_BYTES, store_file
+from crewlane.files.tasks import delete_unreferenced_files, process_storage_deletions
 
 
 @pytest.mark.parametrize(
@@ -112,6 +112,30 @@ async def test_worker_deletes_only_old_unreferenced_uploads(api, admin, settings
 
     stored_paths = (settings.file_storage_directory / admin.workspace_id).iterdir()
     assert [path.name for path in stored_paths] == [recent_file["id"]]
+
+
+@pytest.mark.parametrize(("elapsed_hours", "expected_count"), [(0, 2), (2, 1)])
+async def test_worker_deletes_the_content_of_a_rolled_back_upload_after_an_hour(
+    api, admin, settings, elapsed_hours, expected_count
+):
+    workspace_id = UUID(admin.workspace_id)
+    await admin.upload_file()
+    async with api.runtime.begin_workspace_transaction(workspace_id) as session:
+        await store_file(
+            session,
+            storage=api.runtime.services.file_storage,
+            workspace_id=workspace_id,
+            uploaded_by=None,
+            name="notes.txt",
+            content=BytesIO(b"content"),
+        )
+        await session.rollback()
+
+    with time_machine.travel(get_current_time() + timedelta(hours=elapsed_hours)):
+        await process_storage_deletions(api.runtime)
+
+    stored_paths = list((settings.file_storage_directory / admin.workspace_id).iterdir())
+    assert len(stored_paths) == expected_count
 
 
 async def test_failing_file_store_leaves_no_record(api, admin, monkeypatch):
