@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from uuid import UUID
@@ -34,6 +35,7 @@ class Runtime:
             retry=Retry(NoBackoff(), retries=1),
         )
         self._database = Database(settings.database_url, pool_size=settings.database_pool_size)
+        self._signal_tasks: set[asyncio.Task[None]] = set()
 
     def begin_workspace_transaction(
         self, workspace_id: UUID
@@ -56,6 +58,7 @@ class Runtime:
             logger.warning("redis_publish_failed", channel=channel)
 
     async def aclose(self) -> None:
+        await asyncio.gather(*self._signal_tasks)
         await self.redis.aclose()
         await self._database.close()
 
@@ -67,9 +70,15 @@ class Runtime:
             changed_workspace_ids = await write_pending_events(session)
             await session.commit()
         for workspace_id in changed_workspace_ids:
-            await self.publish_message(EVENT_SIGNAL_CHANNEL, str(workspace_id))
+            self._signal_new_events(workspace_id)
         for task in get_deferred_tasks(session):
             self.services.task_queue.enqueue_task(task)
+
+    def _signal_new_events(self, workspace_id: UUID) -> None:
+        """Publish in the background, so that no response waits for Redis."""
+        task = asyncio.create_task(self.publish_message(EVENT_SIGNAL_CHANNEL, str(workspace_id)))
+        self._signal_tasks.add(task)
+        task.add_done_callback(self._signal_tasks.discard)
 
 
 def begin_autonomous_transaction(

@@ -24,3 +24,5 @@ def configure_logging(log_level: str) -> None:
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.getLogger("crewlane").setLevel(log_level)
+    # Its warnings describe, and can quote, an uploaded file.
+    logging.getLogger("pypdf").setLevel(logging.ERROR)
