@@ -13,6 +13,8 @@ export const colors = {
   successSubtle: '#0E403C',
   buttonLight: '#DEDEDE',
   chartMuted: '#56899C',
+  // Translucent, so that it shows on every surface.
+  skeleton: '#19AEEB40',
   scrimSheet: '#010B1099',
   scrimDialog: '#010B1066',
   transparent: 'transparent',

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { ignoreRepeatedPush } from './ignoreRepeatedPush';
 import type { AppRoutes, ScreenProps } from '../types/routes';
 
 export type ScreenMap<Routes extends Partial<AppRoutes>> = {
@@ -19,14 +21,16 @@ export interface ScreenStackProps {
 const Stack = createNativeStackNavigator();
 
 export default function ScreenStack({ screens }: ScreenStackProps): ReactNode {
+  // The platform adapts only its default transition to this setting.
+  const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={ignoreRepeatedPush}>
       {Object.entries(screens).map(([name, { component, isForm }]) => (
         <Stack.Screen
           key={name}
           name={name}
           component={component as ComponentType}
-          options={{ animation: isForm ? 'slide_from_bottom' : 'default' }}
+          options={{ animation: isForm && !isMotionReduced ? 'slide_from_bottom' : 'default' }}
         />
       ))}
     </Stack.Navigator>

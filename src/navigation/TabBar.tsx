@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import ChatTabBadge from '../components/Chat/ChatTabBadge';
 import AppText from '../components/Common/AppText';
 import Icon from '../components/Common/Icon';
-import { colors, layout, radius, spacing } from '../config/theme';
+import { colors, layout, MAX_BAR_FONT_SCALE, radius, spacing } from '../config/theme';
 import type { TabRoutes } from '../types/routes';
 
 const TAB_ICONS = {
@@ -48,6 +48,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'textPrimary' : 'textMuted'}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               adjustsFontSizeToFit
             >
               {route.name}

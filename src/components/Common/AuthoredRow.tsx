@@ -26,7 +26,7 @@ export default function AuthoredRow({
     <View style={styles.row}>
       <MemberAvatar userId={authorId} size={36} />
       <View accessible style={styles.content}>
-        <View style={layout.row}>
+        <View style={[layout.row, styles.byline]}>
           <AppText variant="bodyStrong" numberOfLines={1} style={layout.shrink}>
             {getMemberName(authorId)}
           </AppText>
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
   },
   content: { flex: 1, gap: spacing.xxs },
+  byline: { flexWrap: 'wrap', rowGap: 0 },
   menu: { marginHorizontal: -spacing.md },
 });

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import Button, { type ButtonProps } from './Button';
 import Icon from './Icon';
-import { colors, layout, radius, spacing } from '../../config/theme';
+import { colors, layout, MAX_BAR_FONT_SCALE, radius, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import type { IconName } from '../../types/icons';
 
 interface BannerProps {
@@ -25,22 +26,31 @@ export default function Banner({
   action,
   isInset,
 }: BannerProps): ReactNode {
+  const isActionBelow = useIsLargeText() && isInset;
+  const maxFontScale = isInset ? undefined : MAX_BAR_FONT_SCALE;
+  const button = action && (
+    <Button
+      {...action}
+      variant={tone === 'success' ? 'success' : 'warningText'}
+      isCompact
+      maxFontScale={maxFontScale}
+    />
+  );
   return (
     <View aria-live="polite" style={[styles.banner, styles[tone], isInset && styles.inset]}>
       <Icon name={icon} color={tone} />
       <View style={layout.fill}>
-        <AppText variant="label" weight="semibold">
+        <AppText variant="label" weight="semibold" maxFontSizeMultiplier={maxFontScale}>
           {title}
         </AppText>
         {Boolean(message) && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
             {message}
           </AppText>
         )}
+        {isActionBelow && <View style={styles.actionBelow}>{button}</View>}
       </View>
-      {action && (
-        <Button {...action} variant={tone === 'success' ? 'success' : 'warningText'} isCompact />
-      )}
+      {!isActionBelow && button}
     </View>
   );
 }
@@ -62,5 +72,6 @@ const styles = StyleSheet.create({
     borderColor: colors.warning,
     backgroundColor: colors.surfaceLow,
   },
+  actionBelow: { alignItems: 'flex-end', marginTop: spacing.xs },
   inset: { borderWidth: 1, borderRadius: radius.lg },
 });

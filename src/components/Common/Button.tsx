@@ -33,6 +33,7 @@ export interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -45,6 +46,7 @@ export default function Button({
   isCompact,
   isLoading,
   isDisabled,
+  maxFontScale,
   style,
 }: ButtonProps): ReactNode {
   const { fill, border, text } = VARIANTS[variant];
@@ -74,6 +76,7 @@ export default function Button({
         weight="semibold"
         color={textColor}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

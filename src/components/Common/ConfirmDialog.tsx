@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import Button from './Button';
+import ButtonGroup from './ButtonGroup';
 import Overlay from './Overlay';
 import { colors, layout, radius } from '../../config/theme';
 
@@ -46,15 +47,14 @@ export default function ConfirmDialog({
           </AppText>
           <AppText color="textSecondary">{message}</AppText>
         </ScrollView>
-        <View style={layout.fieldRow}>
-          <Button label={cancelLabel} variant="secondary" onPress={onClose} style={layout.fill} />
+        <ButtonGroup>
+          <Button label={cancelLabel} variant="secondary" onPress={onClose} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             onPress={handleConfirm}
-            style={layout.fill}
           />
-        </View>
+        </ButtonGroup>
       </View>
     </Overlay>
   );

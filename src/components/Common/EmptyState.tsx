@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import Button, { type ButtonProps } from './Button';
 import { layout, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 
 interface EmptyStateProps {
   /** A drawing of 232 × 152, such as `ListIllustration`. */
@@ -21,14 +22,17 @@ export default function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView
       contentContainerStyle={[layout.center, styles.content]}
       keyboardShouldPersistTaps="handled"
     >
-      <View aria-hidden style={styles.illustration}>
-        {illustration}
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={styles.illustration}>
+          {illustration}
+        </View>
+      )}
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>

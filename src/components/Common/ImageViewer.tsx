@@ -14,7 +14,7 @@ import HeaderBar from './HeaderBar';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import type { FileAssetResponse } from '../../api/generated';
-import { colors, layout } from '../../config/theme';
+import { colors, layout, MAX_BAR_FONT_SCALE } from '../../config/theme';
 import { useShareStoredFile } from '../../hooks/Common/useFileSharing';
 
 const MAX_SCALE = 5;
@@ -67,7 +67,12 @@ export default function ImageViewer({ file, onClose }: ImageViewerProps): ReactN
     <Overlay position="center" scrim="surfaceSunken" onClose={onClose}>
       <HeaderBar>
         <IconButton icon="close" label="Close" color="textPrimary" onPress={onClose} />
-        <AppText variant="headline" numberOfLines={1} style={layout.fill}>
+        <AppText
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={layout.fill}
+        >
           {file.name}
         </AppText>
         <IconButton

@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import IconButton from './IconButton';
-import { type ColorName, colors, layout, radius, sizes, spacing } from '../../config/theme';
+import {
+  type ColorName,
+  colors,
+  layout,
+  MAX_BAR_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '../../config/theme';
 
 interface PeriodSelectorProps {
   title: string;
@@ -37,10 +45,16 @@ export default function PeriodSelector({
         variant="bodyStrong"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={layout.fill}
       >
         {title}
-        {detail && <AppText color="textMuted">{`  ${detail}`}</AppText>}
+        {detail && (
+          <AppText
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >{`  ${detail}`}</AppText>
+        )}
       </AppText>
       <IconButton
         icon="chevron-right"

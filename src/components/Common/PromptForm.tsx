@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import Button from './Button';
+import ButtonGroup from './ButtonGroup';
 import FormTextField from './FormTextField';
 import type { TextFieldProps } from './TextField';
 import { layout } from '../../config/theme';
@@ -38,16 +39,15 @@ export default function PromptForm({
         returnKeyType="done"
         onSubmitEditing={form.submitForm}
       />
-      <View style={layout.fieldRow}>
-        <Button label="Cancel" variant="secondary" style={layout.fill} onPress={onClose} />
+      <ButtonGroup>
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
         <Button
           label={submitLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isLoading={form.isSubmitting}
-          style={layout.fill}
           onPress={form.submitForm}
         />
-      </View>
+      </ButtonGroup>
     </ScrollView>
   );
 }

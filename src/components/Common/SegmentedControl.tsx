@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
-import { colors, layout, radius, sizes, spacing } from '../../config/theme';
+import { colors, layout, MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '../../config/theme';
 import { playHaptic } from '../../services/feedback';
 
 interface SegmentedControlProps<Value> {
@@ -39,6 +39,7 @@ export default function SegmentedControl<Value>({
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 adjustsFontSizeToFit
               >
                 {segment.label}

@@ -14,6 +14,6 @@ export default function SkeletonBlock({ width, height, isFaint }: SkeletonBlockP
 }
 
 const styles = StyleSheet.create({
-  block: { borderRadius: radius.lg, backgroundColor: colors.surfaceRaised },
+  block: { borderRadius: radius.lg, backgroundColor: colors.skeleton },
   faint: { opacity: 0.6 },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -16,8 +17,15 @@ const TOAST_CONFIG: ToastConfig = {
 
 export default function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
-  // Below the header, so that a toast never covers the back button.
-  return <Toast config={TOAST_CONFIG} topOffset={top + sizes.header + spacing.sm} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      // Below the header, so that a toast never covers the back button.
+      topOffset={top + sizes.header + spacing.sm}
+      animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
+    />
+  );
 }
 
 function renderToast(
