@@ -21,6 +21,7 @@ function createProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+      '/node_modules/react-native-(paper|svg|gesture-handler)/lib/commonjs/.*\\.js$',
     ],
     // The builds that these packages choose under React Native cannot open a connection in Node.
     moduleNameMapper: { '^axios$': require.resolve('axios'), '^ws$': require.resolve('ws') },
@@ -28,6 +29,8 @@ function createProject(platform) {
 }
 
 module.exports = {
+  // A worker spends much of its time waiting for the server.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   globalSetup: './tests/support/globalSetup.ts',
   globalTeardown: './tests/support/globalTeardown.ts',

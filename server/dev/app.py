@@ -14,6 +14,7 @@ from crewlane.integrations.file_storage import DiskFileStorage
 from crewlane.integrations.services import Services
 from crewlane.integrations.task_queue import CeleryTaskQueue
 from crewlane.main import create_app
+from dev.accounts import create_test_account
 from dev.fakes import PrintingMailSender, PrintingPushSender
 from dev.openid_provider import MOUNT_PATH, LocalOpenIdProvider
 from dev.settings import DevSettings
@@ -55,6 +56,7 @@ def create_dev_app() -> FastAPI:
     app.mount("/dev/mailbox", StaticFiles(directory=get_mailbox_directory(settings)))
     app.mount(MOUNT_PATH, openid_provider.app)
     app.get("/dev/headless-consent", include_in_schema=False)(openid_provider.give_headless_consent)
+    app.post("/dev/accounts", include_in_schema=False)(create_test_account)
     if "public_url" not in settings.model_fields_set:
         app.add_middleware(follow_request_host, settings)
     # Only the browser preview is cross-origin.

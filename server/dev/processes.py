@@ -48,6 +48,8 @@ def build_server_environment(settings: Settings, *, port: int) -> dict[str, str]
         "HOST": "127.0.0.1",
         "PORT": str(port),
         "PUBLIC_URL": f"http://127.0.0.1:{port}",
+        # Celery's advice is for deployments. A CI container has no other user.
+        "PYTHONWARNINGS": "ignore:You're running the worker with superuser privileges",
     }
 
 

@@ -67,7 +67,7 @@ export class TestUser {
 
 export async function createUser(displayName = 'Ada Admin') {
   const body = { email: generateEmail(), password: PASSWORD, displayName };
-  const response = await axios.post(`${process.env.TEST_SERVER_URL}/api/auth/sign-up`, body);
+  const response = await axios.post(`${process.env.TEST_SERVER_URL}/dev/accounts`, body);
   return new TestUser(response.data);
 }
 

@@ -3,10 +3,20 @@ import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import WebSocket from 'ws';
 
-globalThis.WebSocket = WebSocket;
+globalThis.WebSocket = class extends WebSocket {
+  constructor(url) {
+    // Jest removes the test's globals before the closing handshake ends, which leaves its timer.
+    super(url, { closeTimeout: 100 });
+  }
+};
 
 // The preset's window has fontScale=2.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+
+// React's development build captures a stack for each element, and reads the clock for each
+// component. Jest's 100 frames, and the preset's mock that records every call, make both costly.
+Error.stackTraceLimit = 10;
+performance.now = Date.now;
 
 configure({ asyncUtilTimeout: 20_000 });
 
