@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** The sent fraction of each attachment that is being uploaded, by the file's `uri`. */
+/** The sent fraction of each file that is being uploaded, by its `uri`. */
 export const useUploadProgressStore = create<Record<string, number>>(() => ({}));
 
 export function setUploadProgress(uri: string, sentFraction: number): void {

@@ -11,6 +11,7 @@ import {
   useTrashDocument,
 } from '../../hooks/Documents/useDocuments';
 import { useRevokeSigningRequest } from '../../hooks/Signing/useSigning';
+import { showToast } from '../../services/feedback';
 import ChannelPickerSheet from '../Chat/ChannelPickerSheet';
 import ConfirmingMenuButton, { createDeleteAction } from '../Common/ConfirmingMenuButton';
 import PromptSheet from '../Common/PromptSheet';
@@ -34,6 +35,12 @@ export default function DocumentMenu({ document, label, onTrashed }: DocumentMen
   const closeSheet = (): void => setOpenSheet(null);
   const linkWarning =
     signingRequest?.status === 'pending' ? 'Its signing link stops working. ' : '';
+
+  function handleOpen(): void {
+    showToast('info', `Downloading ${file.name}…`);
+    fileSharing.mutate(file.id);
+  }
+
   return (
     <>
       <ConfirmingMenuButton
@@ -43,7 +50,7 @@ export default function DocumentMenu({ document, label, onTrashed }: DocumentMen
           {
             label: 'Open or save',
             icon: 'export-variant',
-            onPress: () => fileSharing.mutate(file.id),
+            onPress: handleOpen,
           },
           {
             label: 'Share to channel',

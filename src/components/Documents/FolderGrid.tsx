@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { FolderResponse } from '../../api/generated';
 import { layout, spacing } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import type { PagedQuery } from '../../hooks/Common/usePagedQuery';
 import { describeFolderContents } from '../../utils/documentLabels';
 import AppText from '../Common/AppText';
@@ -18,6 +19,7 @@ interface FolderGridProps {
 
 export default function FolderGrid({ folders }: FolderGridProps): ReactNode {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   if (!folders.data?.length) {
     return null;
   }
@@ -29,7 +31,7 @@ export default function FolderGrid({ folders }: FolderGridProps): ReactNode {
       />
       <View style={styles.grid}>
         {folders.data.map((folder) => (
-          <View key={folder.id} style={styles.cell}>
+          <View key={folder.id} style={[styles.cell, isLargeText && styles.fullWidthCell]}>
             <Card
               accessibilityLabel={`${folder.name}, ${describeFolderContents(folder)}`}
               style={styles.card}
@@ -39,7 +41,7 @@ export default function FolderGrid({ folders }: FolderGridProps): ReactNode {
             >
               <Icon name="folder" size={28} color="accentText" />
               <View style={layout.fill}>
-                <AppText variant="bodyMedium" numberOfLines={1}>
+                <AppText variant="bodyMedium" numberOfLines={2}>
                   {folder.name}
                 </AppText>
                 <AppText variant="caption" color="textMuted" numberOfLines={1}>
@@ -58,5 +60,12 @@ export default function FolderGrid({ folders }: FolderGridProps): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
   cell: { width: '50%', padding: spacing.xs },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  fullWidthCell: { width: '100%' },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
 });

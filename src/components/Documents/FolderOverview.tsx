@@ -6,8 +6,9 @@ import UploadRow from './UploadRow';
 import type { FolderResponse } from '../../api/generated';
 import { layout } from '../../config/theme';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
+import { useOutboxActions } from '../../hooks/Common/useOutbox';
 import type { PagedQuery } from '../../hooks/Common/usePagedQuery';
-import { useDocumentUploader, useDocumentUploads } from '../../hooks/Documents/useDocumentUploads';
+import { useDocumentUploads } from '../../hooks/Documents/useDocumentUploads';
 import EmptyState from '../Common/EmptyState';
 import FileSourceSheet from '../Common/FileSourceSheet';
 import ListIllustration from '../Common/ListIllustration';
@@ -20,16 +21,17 @@ interface FolderOverviewProps {
   hasFiles: boolean;
 }
 
-/** What stands above a folder's files: the upload area, its folders and unfinished uploads. */
+/** The header of a folder's file list: the upload area, its folders and unfinished uploads. */
 export default function FolderOverview({
   folderId,
   folders,
   hasFiles,
 }: FolderOverviewProps): ReactNode {
   const sourceSheet = useDisclosure();
-  const uploads = useDocumentUploads(folderId);
-  const { uploadFiles, sendUpload } = useDocumentUploader(folderId);
-  const hasFileRows = hasFiles || uploads.length > 0;
+  const { entries, oversizedFiles, uploadFiles, dismissOversizedFile } =
+    useDocumentUploads(folderId);
+  const { retryEntry, discardEntry } = useOutboxActions();
+  const hasFileRows = hasFiles || entries.length + oversizedFiles.length > 0;
   return (
     <>
       <View style={layout.screenContent}>
@@ -41,8 +43,22 @@ export default function FolderOverview({
       </View>
       <FolderGrid folders={folders} />
       {hasFileRows && <SectionHeader title="Files" />}
-      {uploads.map((upload) => (
-        <UploadRow key={upload.clientId} upload={upload} onRetry={() => sendUpload(upload)} />
+      {oversizedFiles.map((file) => (
+        <UploadRow
+          key={file.uri}
+          file={file}
+          failureMessage="Not uploaded: over the 25 MB limit"
+          onRemove={() => dismissOversizedFile(file)}
+        />
+      ))}
+      {entries.map((entry) => (
+        <UploadRow
+          key={entry.clientId}
+          file={entry.payload.file}
+          failureMessage={entry.failureMessage && `Not uploaded. ${entry.failureMessage}`}
+          onRetry={() => retryEntry(entry)}
+          onRemove={() => discardEntry(entry)}
+        />
       ))}
       {!hasFileRows && folders.data?.length === 0 && (
         <EmptyState

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { entryRowStyles } from './styles/entryRowStyles';
-import { layout } from '../../config/theme';
-import { type DocumentUpload, removeDocumentUpload } from '../../stores/documentUploadStore';
+import { layout, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
+import { useUploadProgressStore } from '../../stores/uploadProgressStore';
+import type { LocalFile } from '../../types/files';
 import { formatFileSize } from '../../utils/files';
 import AppText from '../Common/AppText';
 import FileIcon from '../Common/FileIcon';
@@ -12,32 +13,38 @@ import PressableRow from '../Common/PressableRow';
 import ProgressBar from '../Common/ProgressBar';
 
 interface UploadRowProps {
-  upload: DocumentUpload;
-  onRetry: () => void;
+  file: LocalFile;
+  failureMessage: string | null;
+  onRetry?: () => void;
+  onRemove: () => void;
 }
 
-export default function UploadRow({ upload, onRetry }: UploadRowProps): ReactNode {
-  const { file, sentFraction, failure } = upload;
+export default function UploadRow({
+  file,
+  failureMessage,
+  onRetry,
+  onRemove,
+}: UploadRowProps): ReactNode {
+  const sentFraction = useUploadProgressStore((fractions) => fractions[file.uri]);
+  const isLargeText = useIsLargeText();
   return (
-    <View style={entryRowStyles.row}>
-      <PressableRow style={entryRowStyles.content}>
+    <View style={styles.row}>
+      <PressableRow style={styles.content}>
         <FileIcon fileName={file.name} />
-        <View style={[layout.fill, !failure && layout.stack]}>
-          <View style={layout.row}>
-            <AppText variant="bodyMedium" numberOfLines={1} style={layout.fill}>
+        <View style={[layout.fill, !failureMessage && layout.stack]}>
+          <View style={!isLargeText && layout.spreadRow}>
+            <AppText variant="bodyMedium" numberOfLines={1} style={layout.shrink}>
               {file.name}
             </AppText>
-            {!failure && (
-              <AppText variant="caption" color="textMuted" isTabular>
-                {sentFraction === null
-                  ? 'Waiting'
-                  : `${Math.round(sentFraction * 100)}% of ${formatFileSize(file.sizeBytes)}`}
+            {!failureMessage && (
+              <AppText variant="caption" color="textMuted" isTabular style={styles.progress}>
+                {formatProgress(file, sentFraction)}
               </AppText>
             )}
           </View>
-          {failure ? (
+          {failureMessage ? (
             <AppText aria-live="polite" variant="label" color="danger">
-              {failure.message}
+              {failureMessage}
             </AppText>
           ) : (
             <ProgressBar
@@ -49,7 +56,7 @@ export default function UploadRow({ upload, onRetry }: UploadRowProps): ReactNod
           )}
         </View>
       </PressableRow>
-      {failure?.canRetry && (
+      {failureMessage !== null && onRetry && (
         <IconButton
           icon="refresh"
           label={`Retry ${file.name}`}
@@ -60,10 +67,27 @@ export default function UploadRow({ upload, onRetry }: UploadRowProps): ReactNod
       )}
       <IconButton
         icon="close"
-        label={`${failure ? 'Dismiss' : 'Cancel'} ${file.name}`}
+        label={`${failureMessage ? 'Dismiss' : 'Cancel'} ${file.name}`}
         size={22}
-        onPress={() => removeDocumentUpload(upload)}
+        // The server stores a file that it has fully received, even if the request is aborted.
+        isDisabled={sentFraction === 1}
+        onPress={onRemove}
       />
     </View>
   );
 }
+
+function formatProgress({ sizeBytes }: LocalFile, sentFraction: number | undefined): string {
+  if (sentFraction === undefined) {
+    return 'Waiting';
+  }
+  return sentFraction === 1
+    ? 'Saving…'
+    : `${Math.floor(sentFraction * 100)}% of ${formatFileSize(sizeBytes)}`;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  content: { flex: 1, minHeight: 64, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  progress: { flexShrink: 0 },
+});

@@ -1,96 +1,49 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
-import { ApiError, getErrorMessage } from '../../api/errors';
-import { uploadLocalFile } from '../../api/transfers';
 import { MAX_FILE_BYTES } from '../../config/limits';
-import {
-  addDocumentUploads,
-  type DocumentUpload,
-  removeDocumentUpload,
-  updateDocumentUpload,
-  useDocumentUploadStore,
-} from '../../stores/documentUploadStore';
-import { useSessionStore } from '../../stores/sessionStore';
-import { refreshQueries } from '../../sync/queryClient';
+import { enqueueEntry } from '../../stores/outboxStore';
 import type { LocalFile } from '../../types/files';
+import type { OutboxEntry } from '../../types/outbox';
+import { useApiMutation } from '../Common/useApiMutation';
+import { useOutboxEntries } from '../Common/useOutbox';
 import { useServices } from '../Common/useServices';
-import { useCurrentUser, useWorkspace } from '../Common/useSession';
 
-interface DocumentUploader {
-  uploadFiles: (files: LocalFile[]) => Promise<void>;
-  sendUpload: (upload: DocumentUpload) => Promise<void>;
+// One queue for all uploads, so that on a slow connection each file makes steady progress.
+const UPLOAD_QUEUE_ID = 'documents';
+
+interface DocumentUploads {
+  entries: OutboxEntry<'document.upload'>[];
+  /** The picked files that were refused before upload. */
+  oversizedFiles: LocalFile[];
+  uploadFiles: (files: LocalFile[]) => void;
+  dismissOversizedFile: (file: LocalFile) => void;
 }
 
-/** Returns the user's unfinished uploads to a folder. */
-export function useDocumentUploads(folderId: string | undefined): DocumentUpload[] {
-  const userId = useCurrentUser().id;
-  const workspaceId = useWorkspace().id;
-  const uploads = useDocumentUploadStore((state) => state.uploads);
-  return uploads.filter(
-    (upload) =>
-      upload.userId === userId &&
-      upload.workspaceId === workspaceId &&
-      upload.folderId === folderId,
-  );
-}
-
-export function useDocumentUploader(folderId: string | undefined): DocumentUploader {
-  const userId = useCurrentUser().id;
-  const workspaceId = useWorkspace().id;
-  const queryClient = useQueryClient();
+/** The user's unfinished uploads to a folder. */
+export function useDocumentUploads(folderId: string | undefined): DocumentUploads {
   const { fileSystem } = useServices();
-
-  async function sendUpload(upload: DocumentUpload): Promise<void> {
-    const { clientId, file, controller } = upload;
-    // A waiting upload may have been cancelled, or its user may have signed out.
-    if (controller.signal.aborted || useSessionStore.getState().user?.id !== userId) {
-      removeDocumentUpload(upload);
-      return;
-    }
-    updateDocumentUpload(clientId, { sentFraction: 0, failure: null });
-    try {
-      await uploadLocalFile(fileSystem, file, {
-        path: '/api/documents',
-        fields: { clientId, ...(folderId && { folderId }) },
-        workspaceId,
-        signal: controller.signal,
-        onProgress: (sentFraction) => updateDocumentUpload(clientId, { sentFraction }),
-      });
-      await refreshQueries(queryClient, [{ type: 'document.changed' }]);
-      removeDocumentUpload(upload);
-    } catch (error) {
-      updateDocumentUpload(clientId, { failure: describeFailure(file, error) });
-    }
-  }
-
-  async function uploadFiles(files: LocalFile[]): Promise<void> {
-    const uploads = files.map((file) => ({
-      clientId: randomUUID(),
-      userId,
-      workspaceId,
-      folderId,
-      file,
-      controller: new AbortController(),
-      sentFraction: null,
-      failure: null,
-    }));
-    addDocumentUploads(uploads);
-    // One at a time, so that on a slow connection each file makes steady progress.
-    for (const upload of uploads) {
-      await sendUpload(upload);
-    }
-  }
-
-  return { uploadFiles, sendUpload };
+  const entries = useOutboxEntries(['document.upload']);
+  const [oversizedFiles, setOversizedFiles] = useState<LocalFile[]>([]);
+  const { mutate: uploadFiles } = useApiMutation({
+    async mutationFn(files: LocalFile[]) {
+      setOversizedFiles((earlierFiles) => [...earlierFiles, ...files.filter(isOversized)]);
+      for (const file of files.filter((pickedFile) => !isOversized(pickedFile))) {
+        await enqueueEntry('document.upload', UPLOAD_QUEUE_ID, {
+          file: await fileSystem.retainFile(file),
+          folderId,
+        });
+      }
+    },
+  });
+  return {
+    entries: entries.filter(({ payload }) => payload.folderId === folderId),
+    oversizedFiles,
+    uploadFiles,
+    dismissOversizedFile: (dismissedFile) =>
+      setOversizedFiles((files) => files.filter((file) => file !== dismissedFile)),
+  };
 }
 
-function describeFailure(file: LocalFile, error: unknown): DocumentUpload['failure'] {
-  if (file.sizeBytes > MAX_FILE_BYTES) {
-    return { message: 'Not uploaded: over the 25 MB limit', canRetry: false };
-  }
-  return {
-    message: `Not uploaded. ${getErrorMessage(error)}`,
-    canRetry: error instanceof ApiError && error.isTransient,
-  };
+function isOversized({ sizeBytes }: LocalFile): boolean {
+  return sizeBytes > MAX_FILE_BYTES;
 }

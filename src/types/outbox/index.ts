@@ -1,8 +1,9 @@
 import type { BoardOutboxPayloads } from './board';
 import type { ChatOutboxPayloads } from './chat';
+import type { DocumentOutboxPayloads } from './documents';
 
 /** The stored payload of each kind of entry. A released shape changes only with a migration. */
-export type OutboxPayloads = ChatOutboxPayloads & BoardOutboxPayloads;
+export type OutboxPayloads = ChatOutboxPayloads & BoardOutboxPayloads & DocumentOutboxPayloads;
 
 export type OutboxKind = keyof OutboxPayloads;
 

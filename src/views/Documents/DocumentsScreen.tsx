@@ -40,6 +40,7 @@ export default function DocumentsScreen({
     : fileCount && formatCount(fileCount, 'file');
   return (
     <Screen
+      offlineMessage="Uploads continue when you reconnect."
       header={
         <StackHeader title={folder?.name ?? 'Documents'} subtitle={subtitle}>
           <IconButton
