@@ -8,7 +8,12 @@ import type {
   TicketResponse,
 } from '../api/generated';
 import type { TicketCardData, TicketColumn, TicketFilter } from '../types/board';
-import { findTicketCard, placeTicket, type TicketPlacement } from '../utils/ticketColumns';
+import {
+  findTicketCard,
+  placeTicket,
+  removeTicket,
+  type TicketPlacement,
+} from '../utils/ticketColumns';
 
 type BoardQueryKey = readonly ['board', string, TicketFilter];
 
@@ -58,6 +63,18 @@ export async function cacheTicket(
       sourceMessage: null,
     });
     void queryClient.invalidateQueries({ queryKey: ticketKey });
+  }
+}
+
+export async function cacheTicketDeletion(
+  queryClient: QueryClient,
+  projectId: string,
+  ticketId: string,
+): Promise<void> {
+  for (const [queryKey] of queryClient.getQueriesData({ queryKey: ['board', projectId] })) {
+    await updateCachedData<TicketColumn[]>(queryClient, queryKey, (columns) =>
+      removeTicket(columns, ticketId),
+    );
   }
 }
 

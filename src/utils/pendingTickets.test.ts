@@ -85,3 +85,9 @@ test('a refused creation hides its later edits', () => {
 
   expect(summarizeBoard(entries)).toEqual(summarizeBoard([]));
 });
+
+test('a deletion removes the card and its points', () => {
+  const deletion = { kind: 'ticket.delete', queueId: 'first', failureMessage: null };
+
+  expect(summarizeBoard([deletion])[0]).toEqual(['second', 29, 95]);
+});

@@ -1,11 +1,12 @@
-import { findTicketCard, placeTicket } from './ticketColumns';
+import { findTicketCard, placeTicket, removeTicket } from './ticketColumns';
 import type { TicketColumn, TicketData, TicketFilter } from '../types/board';
 import type { OutboxEntry } from '../types/outbox';
 
-export type TicketEntry = OutboxEntry<'ticket.create' | 'ticket.update'>;
+type TicketEntry = OutboxEntry<'ticket.create' | 'ticket.update'>;
+type BoardEntry = TicketEntry | OutboxEntry<'ticket.delete'>;
 
 /** Leaves out the refused entries, and the edits of a ticket whose creation was refused. */
-function selectPendingEntries(entries: readonly TicketEntry[]): TicketEntry[] {
+function selectPendingEntries<Entry extends BoardEntry>(entries: readonly Entry[]): Entry[] {
   const refusedIds = new Set(
     entries.filter(({ failureMessage }) => failureMessage !== null).map(({ clientId }) => clientId),
   );
@@ -42,9 +43,12 @@ export function applyEntriesToTicket(
 export function applyEntriesToBoard(
   serverColumns: TicketColumn[],
   filter: TicketFilter,
-  entries: readonly TicketEntry[],
+  entries: readonly BoardEntry[],
 ): TicketColumn[] {
   return selectPendingEntries(entries).reduce((columns, entry) => {
+    if (entry.kind === 'ticket.delete') {
+      return removeTicket(columns, entry.queueId);
+    }
     const edit = entry.kind === 'ticket.update' ? entry.payload : undefined;
     return placeTicket(columns, filter, {
       before: edit?.ticket ?? null,
@@ -54,6 +58,6 @@ export function applyEntriesToBoard(
   }, serverColumns);
 }
 
-export function getEntryProjectId({ kind, payload }: TicketEntry): string {
-  return kind === 'ticket.create' ? payload.projectId : payload.ticket.projectId;
+export function getEntryProjectId({ kind, payload }: BoardEntry): string {
+  return kind === 'ticket.update' ? payload.ticket.projectId : payload.projectId;
 }

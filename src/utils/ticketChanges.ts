@@ -26,7 +26,7 @@ export const TICKET_FIELD_LABELS: Record<TicketField, string> = {
   dueDate: 'Due date',
 };
 
-/** Words a value from a ticket's history. */
+/** Formats a value from a ticket's history. */
 export function formatFieldValue(
   field: TicketField,
   value: string | null,
@@ -74,6 +74,8 @@ export function describeTicketEntry({ kind, payload }: OutboxEntry<keyof BoardOu
         typedText: joinText(payload.changes),
       };
     }
+    case 'ticket.delete':
+      return { summary: `Deleting “${payload.ticketTitle}”`, typedText: '' };
     case 'ticket.comment':
       return { summary: `Comment on “${payload.ticketTitle}”`, typedText: payload.body };
     case 'ticket.attach':

@@ -49,6 +49,20 @@ export function placeTicket(
   });
 }
 
+export function removeTicket(columns: readonly TicketColumn[], ticketId: string): TicketColumn[] {
+  return columns.map((column) => {
+    const card = column.items.find(({ id }) => id === ticketId);
+    return card
+      ? {
+          ...column,
+          items: column.items.filter((item) => item !== card),
+          ticketCount: column.ticketCount - 1,
+          points: column.points - card.points,
+        }
+      : column;
+  });
+}
+
 function isInColumn(
   ticket: TicketCardData | null,
   column: TicketColumn,

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
-import { openTab } from './actions';
+import { fillField, openTab, pressControl } from './actions';
 import { createAdmin } from './api';
 import { launchApp } from './phone';
 
@@ -46,4 +46,26 @@ export async function launchBoard(user) {
 
 export async function findInColumn(status, text) {
   return within(await screen.findByTestId(`kanban-column-${status}`)).findByText(text);
+}
+
+export async function openTicket(fields = {}) {
+  const project = await createTestProject();
+  const ticket = await project.createTicket('Retry pairing', fields);
+  const phone = await launchBoard(project.admin);
+  await pressControl(/^CTL-1,/);
+  await screen.findByText('No comments yet.');
+  const fetchTicket = () => project.admin.callApi('GET', `/tickets/${ticket.id}`);
+  return { project, ticket, phone, fetchTicket };
+}
+
+export async function sendComment(text) {
+  await fillField('Add a comment', text);
+  await pressControl('Send comment');
+  await screen.findByText(text);
+}
+
+export async function deleteOpenTicket() {
+  await pressControl('More actions');
+  await pressControl('Delete ticket');
+  await pressControl('Delete');
 }

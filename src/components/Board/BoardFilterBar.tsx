@@ -27,7 +27,6 @@ export default function BoardFilterBar({ projectId, filters }: BoardFilterBarPro
         title="Cycle"
         options={createCycleOptions(cycles, today, 'All cycles')}
         value={filter.cycleId}
-
         isSelected={cycle !== undefined}
         onChange={filters.selectCycle}
       />

@@ -27,7 +27,7 @@ export default function BurndownCard({ cycle, progress }: BurndownCardProps): Re
   const hasPoints = progress.totalPoints > 0;
   return (
     <Card>
-      <View style={layout.spreadRow}>
+      <View style={[layout.spreadRow, styles.heading]}>
         <AppText role="heading" variant="headline">
           Burndown
         </AppText>
@@ -77,5 +77,6 @@ function getPaceBadge(
 }
 
 const styles = StyleSheet.create({
+  heading: { flexWrap: 'wrap' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 });

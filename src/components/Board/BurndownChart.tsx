@@ -11,7 +11,9 @@ import { formatCount } from '../../utils/text';
 // In the units of the view box, which scales to the card's width.
 const WIDTH = 326;
 const HEIGHT = 196;
-const PLOT = { left: 28, right: WIDTH - 4, top: 10, bottom: 170 };
+const PLOT = { right: WIDTH - 4, top: 10, bottom: 170 };
+const AXIS_DIGIT_WIDTH = 8;
+const AXIS_PADDING = 12;
 const GRID_INTERVAL_COUNT = 4;
 const TOOLTIP = { width: 62, height: 24, distance: 40 };
 const MIN_LABEL_DISTANCE = 64;
@@ -32,14 +34,16 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
   const { totalPoints, remainingPoints, burndown } = progress;
   const lastDayIndex = Math.max(countDaysBetween(cycle.startDate, cycle.endDate), 1);
   const gridStep = getGridStep(totalPoints);
+  const axisMaximum = gridStep * GRID_INTERVAL_COUNT;
+  const plotLeft = String(axisMaximum).length * AXIS_DIGIT_WIDTH + AXIS_PADDING;
   const getX = (dayIndex: number): number =>
-    PLOT.left + ((PLOT.right - PLOT.left) * dayIndex) / lastDayIndex;
+    plotLeft + ((PLOT.right - plotLeft) * dayIndex) / lastDayIndex;
   const getY = (points: number): number =>
-    PLOT.bottom - ((PLOT.bottom - PLOT.top) * points) / (gridStep * GRID_INTERVAL_COUNT);
-  const linePath = `M${PLOT.left} ${getY(totalPoints)}${burndown.map((day, index) => `L${getX(index)} ${getY(day.remainingPoints)}`).join('')}`;
+    PLOT.bottom - ((PLOT.bottom - PLOT.top) * points) / axisMaximum;
+  const linePath = `M${plotLeft} ${getY(totalPoints)}${burndown.map((day, index) => `L${getX(index)} ${getY(day.remainingPoints)}`).join('')}`;
   const latest = { x: getX(Math.max(burndown.length - 1, 0)), y: getY(remainingPoints) };
   const tooltipX = Math.min(
-    Math.max(latest.x, PLOT.left + TOOLTIP.width / 2),
+    Math.max(latest.x, plotLeft + TOOLTIP.width / 2),
     WIDTH - TOOLTIP.width / 2,
   );
   const tooltipY =
@@ -48,7 +52,7 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
       : latest.y + TOOLTIP.distance;
   const hasTodayLabel =
     burndown.at(-1)?.date === today &&
-    Math.min(latest.x - PLOT.left, PLOT.right - latest.x) > MIN_LABEL_DISTANCE;
+    Math.min(latest.x - plotLeft, PLOT.right - latest.x) > MIN_LABEL_DISTANCE;
 
   return (
     <View
@@ -62,19 +66,19 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
           (points) => (
             <G key={points}>
               <Line
-                x1={PLOT.left}
+                x1={plotLeft}
                 x2={PLOT.right}
                 y1={getY(points)}
                 y2={getY(points)}
                 stroke={colors.border}
               />
-              <SvgText {...AXIS_TEXT} x={PLOT.left - 8} y={getY(points) + 4} textAnchor="end">
+              <SvgText {...AXIS_TEXT} x={plotLeft - 8} y={getY(points) + 4} textAnchor="end">
                 {String(points)}
               </SvgText>
             </G>
           ),
         )}
-        <SvgText {...AXIS_TEXT} x={PLOT.left} y={HEIGHT - 6}>
+        <SvgText {...AXIS_TEXT} x={plotLeft} y={HEIGHT - 6}>
           {formatShortDate(cycle.startDate)}
         </SvgText>
         <SvgText {...AXIS_TEXT} x={PLOT.right} y={HEIGHT - 6} textAnchor="end">
@@ -92,12 +96,12 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
           </SvgText>
         )}
         <Path
-          d={`${linePath}V${PLOT.bottom}H${PLOT.left}Z`}
+          d={`${linePath}V${PLOT.bottom}H${plotLeft}Z`}
           fill={colors.accent}
           fillOpacity={0.12}
         />
         <Line
-          x1={PLOT.left}
+          x1={plotLeft}
           y1={getY(totalPoints)}
           x2={PLOT.right}
           y2={PLOT.bottom}

@@ -7,6 +7,7 @@ import { useCanPlan, useProject } from '../../hooks/Board/useProjects';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useWorkspaceToday } from '../../hooks/Common/useSession';
+import { formatShortDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import Banner from '../Common/Banner';
 import ListRow from '../Common/ListRow';
@@ -42,8 +43,8 @@ export default function CarryOverBanner({ cycle, isInset }: CarryOverBannerProps
       <Banner
         tone="warning"
         icon="sync"
-        title={`${cycle.name} has ended`}
-        message={formatCount(openTicketCount, 'unfinished ticket')}
+        title={formatCount(openTicketCount, 'unfinished ticket')}
+        message={`The cycle ended on ${formatShortDate(cycle.endDate)}.`}
         isInset={isInset}
         action={{ label: 'Carry over', isLoading: carryOver.isPending, onPress: sheet.open }}
       />

@@ -20,7 +20,7 @@ export default function CompletedTicketsCard({ progress }: CompletedTicketsCardP
   const maxCount = rows[0]?.ticketCount ?? 0;
   return (
     <Card style={styles.card}>
-      <View style={layout.spreadRow}>
+      <View style={[layout.spreadRow, styles.heading]}>
         <AppText role="heading" variant="headline" style={layout.shrink}>
           Completed tickets
         </AppText>
@@ -59,6 +59,7 @@ export default function CompletedTicketsCard({ progress }: CompletedTicketsCardP
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
+  heading: { flexWrap: 'wrap' },
   name: { width: '27%' },
   count: { minWidth: 22 },
 });

@@ -44,8 +44,11 @@ export default function CycleList({ projectId, canPlan }: CycleListProps): React
                 fill={cycle === currentCycle ? 'accentSubtle' : 'surface'}
               />
             }
-            onPress={
-              canPlan ? () => navigation.navigate('CycleForm', { projectId, cycle }) : undefined
+            hasChevron={!canPlan}
+            onPress={() =>
+              canPlan
+                ? navigation.navigate('CycleForm', { projectId, cycle })
+                : navigation.navigate('CycleProgress', { projectId, cycleId: cycle.id })
             }
             button={
               canPlan && (

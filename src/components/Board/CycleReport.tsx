@@ -5,8 +5,9 @@ import BurndownCard from './BurndownCard';
 import CarryOverBanner from './CarryOverBanner';
 import CompletedTicketsCard from './CompletedTicketsCard';
 import type { CycleResponse } from '../../api/generated';
-import { colors, spacing } from '../../config/theme';
+import { colors, layout, spacing } from '../../config/theme';
 import { useCycleProgress } from '../../hooks/Board/useCycles';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { useWorkspaceToday } from '../../hooks/Common/useSession';
 import { formatPoints } from '../../utils/tickets';
 import AppText from '../Common/AppText';
@@ -20,13 +21,14 @@ interface CycleReportProps {
 
 export default function CycleReport({ cycle }: CycleReportProps): ReactNode {
   const query = useCycleProgress(cycle);
+  const isLargeText = useIsLargeText();
   const hasEnded = cycle.endDate < useWorkspaceToday();
   return (
     <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
       {(progress) => (
         <ScrollContent onRefresh={query.refetch}>
           {hasEnded && <CarryOverBanner cycle={cycle} isInset />}
-          <View style={styles.metrics}>
+          <View style={!isLargeText && styles.metrics}>
             {Object.entries({
               Scope: progress.totalPoints,
               Completed: progress.completedPoints,
@@ -36,7 +38,11 @@ export default function CycleReport({ cycle }: CycleReportProps): ReactNode {
                 key={label}
                 accessible
                 aria-label={`${label}: ${formatPoints(points)}`}
-                style={[styles.metric, index > 0 && styles.dividedMetric]}
+                style={
+                  isLargeText
+                    ? layout.spreadRow
+                    : [styles.metric, index > 0 && styles.dividedMetric]
+                }
               >
                 <AppText variant="caption" color="textMuted">
                   {label}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import PendingLabel from './PendingLabel';
 import PriorityIcon from './PriorityIcon';
 import { layout } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import type { TicketCardData } from '../../types/board';
 import { formatShortDate } from '../../utils/dates';
 import { formatPoints, formatTicketKey, getDueDateColor } from '../../utils/tickets';
@@ -26,6 +27,7 @@ export default function TicketCard({
   today,
 }: TicketCardProps): ReactNode {
   const { dueDate, points } = ticket;
+  const isLargeText = useIsLargeText();
   const dueDateColor = getDueDateColor(ticket, today) ?? 'textMuted';
   return (
     <>
@@ -41,22 +43,22 @@ export default function TicketCard({
         {ticket.title}
       </AppText>
       {Boolean(moduleName || points || dueDate) && (
-        <View style={[styles.row, styles.footer]}>
+        <View style={[styles.row, styles.footer, isLargeText && styles.wrappedFooter]}>
           {moduleName && <Tag label={moduleName} />}
           <AppText variant="caption" color="textMuted" style={styles.points}>
             {points > 0 && formatPoints(points)}
           </AppText>
           {dueDate && (
-            <>
+            <View style={styles.row}>
               <Icon
                 name={dueDateColor === 'danger' ? 'calendar-alert' : 'calendar-blank-outline'}
                 size={14}
                 color={dueDateColor}
               />
-              <AppText variant="caption" color={dueDateColor} style={styles.dueDate}>
+              <AppText variant="caption" color={dueDateColor}>
                 {dueDate === today ? 'Today' : formatShortDate(dueDate)}
               </AppText>
-            </>
+            </View>
           )}
         </View>
       )}
@@ -67,7 +69,7 @@ export default function TicketCard({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 24 },
   title: { marginVertical: 3 },
-  dueDate: { flexShrink: 0 },
   footer: { marginTop: 3 },
+  wrappedFooter: { flexWrap: 'wrap' },
   points: { flexGrow: 1, flexShrink: 0 },
 });

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout, spacing } from '../../config/theme';
 import { useTicketTextForm } from '../../hooks/Board/useTicketForms';
+import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import type { TicketData } from '../../types/board';
 import Button from '../Common/Button';
+import ConfirmDialog from '../Common/ConfirmDialog';
 import DiscardChangesGuard from '../Common/DiscardChangesGuard';
 import FormTextField from '../Common/FormTextField';
 
@@ -15,6 +17,7 @@ interface TicketTextEditorProps {
 
 export default function TicketTextEditor({ ticket, onClose }: TicketTextEditorProps): ReactNode {
   const form = useTicketTextForm(ticket, onClose);
+  const discardDialog = useDisclosure();
   return (
     <View style={styles.editor}>
       <FormTextField
@@ -29,9 +32,24 @@ export default function TicketTextEditor({ ticket, onClose }: TicketTextEditorPr
         <FormTextField control={form.control} name="description" label="Description" multiline />
       )}
       <View style={layout.fieldRow}>
-        <Button label="Cancel" variant="secondary" onPress={onClose} style={layout.fill} />
+        <Button
+          label="Cancel"
+          variant="secondary"
+          onPress={form.hasUnsavedChanges ? discardDialog.open : onClose}
+          style={layout.fill}
+        />
         <Button label="Save" onPress={form.submitForm} style={layout.fill} />
       </View>
+      <ConfirmDialog
+        isOpen={discardDialog.isOpen}
+        title="Discard your changes?"
+        message="What you entered hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={onClose}
+        onClose={discardDialog.close}
+      />
       <DiscardChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </View>
   );

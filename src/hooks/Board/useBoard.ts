@@ -21,7 +21,7 @@ export interface Board {
  */
 export function useBoard(projectId: string, filter: TicketFilter): Board {
   const minCardCounts = useRef(new Map<TicketStatus, number>());
-  const entries = useOutboxEntries(['ticket.create', 'ticket.update']).filter(
+  const entries = useOutboxEntries(['ticket.create', 'ticket.update', 'ticket.delete']).filter(
     (entry) => getEntryProjectId(entry) === projectId,
   );
 

@@ -1,12 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import {
-  deleteTicket,
-  getTicket,
-  listTicketEdits,
-  type TicketEditResponse,
-} from '../../api/generated';
-import { enqueueEntry } from '../../stores/outboxStore';
+import { getTicket, listTicketEdits, type TicketEditResponse } from '../../api/generated';
+import { enqueueEntry, findEntry } from '../../stores/outboxStore';
 import { boardKeys, findCachedCard } from '../../sync/boardCache';
 import { discardEntry } from '../../sync/outbox/discardEntry';
 import type { TicketChanges, TicketData } from '../../types/board';
@@ -23,6 +18,7 @@ import { useShowError } from '../Common/useShowError';
 const TICKET_ENTRY_KINDS = [
   'ticket.create',
   'ticket.update',
+  'ticket.delete',
   'ticket.comment',
   'ticket.attach',
 ] as const;
@@ -62,20 +58,28 @@ export function useChangeTicket(): (ticket: TicketData, changes: TicketChanges) 
   return (ticket, changes) => void queueTicketChanges(ticket, changes).catch(showError);
 }
 
-/** Deletes the ticket with its unsent changes. One that was never sent needs no connection. */
+/** Queues the ticket's deletion in place of its unsent changes. */
 export function useDeleteTicket(ticket: TicketData): ApiMutation<void, void> {
   const navigation = useAppNavigation();
   const services = useServices();
   const entries = useOutboxEntries(TICKET_ENTRY_KINDS, ticket.id);
   return useApiMutation({
     async mutationFn() {
-      if (ticket.number !== null) {
-        await deleteTicket(ticket.id);
-      }
+      const creation = findEntry(ticket.id);
+      // An attempted creation may still arrive, so it is completed first and then deleted.
+      const keepsCreation = creation?.kind === 'ticket.create' && creation.payload.wasAttempted;
+      const obsoleteEntries = entries.filter(
+        ({ kind }) => kind !== 'ticket.create' || !keepsCreation,
+      );
       navigation.goBack();
-      await Promise.all(entries.map((entry) => discardEntry(entry, services)));
+      await Promise.all(obsoleteEntries.map((entry) => discardEntry(entry, services)));
+      if (!creation || keepsCreation) {
+        await enqueueEntry('ticket.delete', ticket.id, {
+          projectId: ticket.projectId,
+          ticketTitle: ticket.title,
+        });
+      }
     },
-    changes: ['ticket.changed'],
     successMessage: 'Ticket deleted',
   });
 }

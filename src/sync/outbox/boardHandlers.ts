@@ -5,6 +5,7 @@ import {
   createComment,
   createTicket,
   createTicketAttachment,
+  deleteTicket,
   type TicketResponse,
   type TicketUpdate,
   updateTicket,
@@ -12,12 +13,14 @@ import {
 import { uploadLocalFile } from '../../api/transfers';
 import { updateEntry } from '../../stores/outboxStore';
 import type { BoardOutboxPayloads } from '../../types/outbox/board';
-import { cacheAttachment, cacheComment, cacheTicket } from '../boardCache';
+import { cacheAttachment, cacheComment, cacheTicket, cacheTicketDeletion } from '../boardCache';
 
 export const boardHandlers: OutboxHandlers<keyof BoardOutboxPayloads> = {
   'ticket.create': {
     isPrerequisite: true,
-    async sendEntry({ clientId, payload }, { requestOptions, findQueryClient }) {
+    async sendEntry(entry, { requestOptions, findQueryClient }) {
+      const { clientId, payload } = entry;
+      await updateEntry<'ticket.create'>(entry, { payload: { ...payload, wasAttempted: true } });
       const ticket = await createTicket(
         payload.projectId,
         { ...payload.draft, clientId },
@@ -44,6 +47,20 @@ export const boardHandlers: OutboxHandlers<keyof BoardOutboxPayloads> = {
           after: ticket,
           previousTicketId: payload.changes.previousTicketId,
         });
+      }
+    },
+  },
+
+  'ticket.delete': {
+    async sendEntry({ queueId, payload }, { requestOptions, findQueryClient }) {
+      await deleteTicket(queueId, requestOptions).catch((error: unknown) => {
+        if (!hasErrorCode(error, 'not_found')) {
+          throw error;
+        }
+      });
+      const queryClient = findQueryClient();
+      if (queryClient) {
+        await cacheTicketDeletion(queryClient, payload.projectId, queueId);
       }
     },
   },

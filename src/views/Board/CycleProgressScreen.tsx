@@ -51,7 +51,7 @@ export default function CycleProgressScreen({
                   onNext={getStepHandler(cycles[cycles.indexOf(cycle) - 1])}
                 />
               </View>
-              <CycleReport cycle={cycle} />
+              <CycleReport key={cycle.id} cycle={cycle} />
             </>
           ) : (
             <EmptyState

@@ -31,7 +31,6 @@ export default function ProjectSettingsScreen({
   const project = useProject(projectId);
   const canPlan = useCanPlan(project);
   const setArchived = useSetProjectArchived();
-
   const [segment, setSegment] = useState('cycles');
   return (
     <Screen
