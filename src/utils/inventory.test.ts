@@ -1,4 +1,4 @@
-import { createQuantitySchema } from './inventory';
+import { createQuantitySchema, formatQuantityChange } from './inventory';
 
 test.each([
   [' 12 ', 12],
@@ -12,4 +12,12 @@ test.each(['', '1.5', '-3', 'ten'])('the quantity "%s" is refused', (text) => {
   expect(createQuantitySchema(0).safeParse(text).error.issues[0].message).toBe(
     'Enter a whole number, 0 or more.',
   );
+});
+
+test.each([
+  [5, '+5'],
+  [-5, '−5'],
+  [0, 'No change'],
+])('a change of %d reads "%s"', (change, expectedText) => {
+  expect(formatQuantityChange(change)).toBe(expectedText);
 });

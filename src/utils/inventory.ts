@@ -20,6 +20,13 @@ export function formatQuantity(quantity: number, unit: string): string {
   return `${quantity.toLocaleString()} ${unit}`;
 }
 
+export function formatQuantityChange(change: number): string {
+  if (change === 0) {
+    return 'No change';
+  }
+  return `${change < 0 ? '−' : '+'}${Math.abs(change).toLocaleString()}`;
+}
+
 /** A form field that reads a typed quantity as a whole number from `minimum` up. */
 export function createQuantitySchema(minimum: number): z.ZodType<number, string> {
   const message = `Enter a whole number, ${minimum} or more.`;

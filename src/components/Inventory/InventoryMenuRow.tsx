@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { useCategories } from '../../hooks/Inventory/useCategories';
 import { sumCategoryCounts } from '../../utils/inventory';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 import IconTile from '../Common/IconTile';
 import ListRow from '../Common/ListRow';
 import StatusBadge from '../Common/StatusBadge';
@@ -12,20 +13,17 @@ export default function InventoryMenuRow(): ReactNode {
   const navigation = useAppNavigation();
   const categories = useCategories().data;
   const lowStockCount = sumCategoryCounts(categories ?? [], 'lowStockCount');
+  const isLargeText = useIsLargeText();
+  const summary = categories
+    ? formatCount(sumCategoryCounts(categories, 'itemCount'), 'item')
+    : 'Items and stock';
+  const warning = lowStockCount > 0 && `${lowStockCount.toLocaleString()} low stock`;
   return (
     <ListRow
       title="Inventory"
-      subtitle={
-        categories
-          ? formatCount(sumCategoryCounts(categories, 'itemCount'), 'item')
-          : 'Items and stock'
-      }
+      subtitle={joinDetails(summary, isLargeText && warning)}
       leading={<IconTile icon="package-variant-closed" fill="background" />}
-      trailing={
-        lowStockCount > 0 && (
-          <StatusBadge label={`${lowStockCount.toLocaleString()} low stock`} variant="warning" />
-        )
-      }
+      trailing={warning && !isLargeText && <StatusBadge label={warning} variant="warning" />}
       hasChevron
       onPress={() => navigation.navigate('Inventory')}
     />

@@ -36,9 +36,18 @@ export default function ItemOverview({ item }: ItemOverviewProps): ReactNode {
           </AppText>
           <StockBadge item={item} />
         </View>
-        <AppText variant="display" isTabular>
-          {item.quantity.toLocaleString()} <AppText color="textMuted">{item.unit}</AppText>
-        </AppText>
+        <View accessible style={styles.onHand}>
+          <AppText
+            variant="display"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            isTabular
+            style={layout.shrink}
+          >
+            {item.quantity.toLocaleString()}
+          </AppText>
+          <AppText color="textMuted">{item.unit}</AppText>
+        </View>
         <Divider />
         <View style={styles.figures}>
           {Object.entries(figures).map(([label, quantity]) => (
@@ -67,6 +76,7 @@ export default function ItemOverview({ item }: ItemOverviewProps): ReactNode {
         )}
       </Card>
       <RowGroup>
+        <PropertyRow label="SKU" value={item.sku} />
         <PropertyRow label="Category" value={item.categoryName} />
         {item.salePrice && <PropertyRow label="Sale price" value={formatAmount(item.salePrice)} />}
         {item.taxPct && <PropertyRow label="Tax" value={`${formatDecimal(item.taxPct)}%`} />}
@@ -76,6 +86,7 @@ export default function ItemOverview({ item }: ItemOverviewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  onHand: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

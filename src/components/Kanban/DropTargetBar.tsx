@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, layout, radius, spacing } from '../../config/theme';
+import { colors, layout, MAX_BAR_FONT_SCALE, radius, spacing } from '../../config/theme';
 import type { KanbanColumnData, KanbanItem } from '../../types/kanban';
 import { DROP_BAR_HEIGHT } from '../../utils/kanbanGeometry';
 import AppText from '../Common/AppText';
@@ -30,14 +30,14 @@ export default function DropTargetBar({
         align="center"
         numberOfLines={1}
         ellipsizeMode="middle"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {targetIndex === sourceIndex ? (
           `Drag ${cardName} to reorder or move it`
         ) : (
           <>
             Release to move {cardName} to{' '}
-            <AppText variant="label" weight="semibold" maxFontSizeMultiplier={1.4}>
+            <AppText variant="label" weight="semibold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {columns[targetIndex]?.title}
             </AppText>
           </>
@@ -55,6 +55,7 @@ export default function DropTargetBar({
               color={index === targetIndex ? 'textPrimary' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {title}
             </AppText>

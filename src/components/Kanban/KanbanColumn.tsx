@@ -11,7 +11,7 @@ import Animated, {
 import CardPlaceholder from './CardPlaceholder';
 import KanbanCard, { type KanbanCardProps } from './KanbanCard';
 import { kanbanStyles } from './styles/kanbanStyles';
-import { colors, layout, sizes, spacing } from '../../config/theme';
+import { colors, layout, MAX_BAR_FONT_SCALE, sizes, spacing } from '../../config/theme';
 import { usePullToRefresh } from '../../hooks/Common/usePullToRefresh';
 import { useAutoScroll } from '../../hooks/Kanban/useAutoScroll';
 import type { Drag, KanbanDrag } from '../../hooks/Kanban/useKanbanDrag';
@@ -23,6 +23,9 @@ import {
 } from '../../utils/kanbanGeometry';
 import AppText from '../Common/AppText';
 import NextPageStatus from '../Common/NextPageStatus';
+
+// The header's height is fixed, since the drag geometry depends on it.
+const HEADER_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 type Row<Card> = Card | 'source' | 'target';
 
@@ -85,18 +88,19 @@ export default function KanbanColumn<Card extends KanbanItem, ColumnId extends s
         aria-label={[title, count, ...(totalLabel ? [totalLabel] : [])].join(', ')}
         style={[layout.row, styles.header]}
       >
-        {column.renderIcon?.(16)}
-        <AppText variant="bodyStrong" numberOfLines={1} style={layout.shrink}>
+        {column.renderIcon && <View>{column.renderIcon(16)}</View>}
+        <AppText variant="bodyStrong" {...HEADER_TEXT} style={styles.title}>
           {title}
         </AppText>
-        <AppText color="textMuted" style={styles.count}>
+        <AppText color="textMuted" {...HEADER_TEXT} style={styles.count}>
           {count.toLocaleString()}
         </AppText>
         <AppText
           variant="label"
           weight="medium"
           color="textSecondary"
-          numberOfLines={1}
+          {...HEADER_TEXT}
+          adjustsFontSizeToFit
           isTabular
           style={layout.shrink}
         >
@@ -162,7 +166,8 @@ function buildRows<Card extends KanbanItem>(
 const styles = StyleSheet.create({
   targetColumn: { borderColor: colors.accent },
   header: { height: COLUMN_HEADER_HEIGHT - 1, paddingHorizontal: 19 },
-  count: { flexGrow: 1 },
+  title: { flexShrink: 0 },
+  count: { flexGrow: 1, flexShrink: 0 },
   cards: { paddingHorizontal: COLUMN_PADDING - 1, paddingBottom: sizes.floatingButtonClearance },
   empty: { padding: spacing.xl },
 });

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import ActionItemRow from './ActionItemRow';
 import type { MeetingResponse } from '../../api/generated';
-import { layout } from '../../config/theme';
 import { useProjects, useSelectedProject } from '../../hooks/Board/useProjects';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import AppText from '../Common/AppText';
@@ -44,8 +44,8 @@ export default function ActionItemList({
         />
       ))}
       {canChooseProject && project && (
-        <PressableRow>
-          <AppText variant="label" color="textMuted" style={layout.fill}>
+        <PressableRow style={styles.projectRow}>
+          <AppText variant="label" color="textMuted">
             Tickets go to
           </AppText>
           <SelectChip
@@ -67,3 +67,7 @@ export default function ActionItemList({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  projectRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+});

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { MeetingResponse, Rsvp } from '../../api/generated';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { useGetMemberName } from '../../hooks/Common/useMembers';
 import { listParticipantIds } from '../../utils/meetings';
+import { joinDetails } from '../../utils/text';
 import ListRow from '../Common/ListRow';
 import MemberAvatar from '../Common/MemberAvatar';
 import SectionHeader from '../Common/SectionHeader';
@@ -20,20 +22,23 @@ interface AttendeeListProps {
 
 export default function AttendeeList({ meeting }: AttendeeListProps): ReactNode {
   const getMemberName = useGetMemberName();
+  const isLargeText = useIsLargeText();
   const userIds = listParticipantIds(meeting);
   return (
     <>
       <SectionHeader title="Attendees" detail={userIds.length} />
       {userIds.map((userId) => {
         const rsvp = meeting.invitees.find((invitee) => invitee.userId === userId)?.rsvp;
+        const isOrganiser = userId === meeting.createdBy;
+        const badge = rsvp && !(isOrganiser && rsvp === 'accepted') ? RSVP_BADGES[rsvp] : undefined;
         return (
           <ListRow
             key={userId}
             accessible
             title={getMemberName(userId)}
-            value={userId === meeting.createdBy ? 'Organiser' : undefined}
+            subtitle={joinDetails(isOrganiser && 'Organiser', isLargeText && badge?.label)}
             leading={<MemberAvatar userId={userId} size={32} />}
-            trailing={rsvp && <StatusBadge {...RSVP_BADGES[rsvp]} />}
+            trailing={badge && !isLargeText && <StatusBadge {...badge} />}
           />
         );
       })}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import MeetingRow from './MeetingRow';
 import type { MeetingSummary } from '../../api/generated';
 import { useCurrentTime } from '../../hooks/Common/useCurrentTime';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import type { PagedQuery } from '../../hooks/Common/usePagedQuery';
 import {
   formatShortDate,
@@ -23,6 +24,7 @@ interface MeetingListProps {
 }
 
 export default function MeetingList({ query, emptyState }: MeetingListProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const now = useCurrentTime();
   return (
     <QueryList
@@ -37,7 +39,11 @@ export default function MeetingList({ query, emptyState }: MeetingListProps): Re
         ) : (
           <SectionHeader
             title={renderDayTitle(item.date)}
-            detail={item.meetingCount > 0 ? formatCount(item.meetingCount, 'meeting') : undefined}
+            detail={
+              item.meetingCount > 0 && !isLargeText
+                ? formatCount(item.meetingCount, 'meeting')
+                : undefined
+            }
             fill="background"
           />
         )

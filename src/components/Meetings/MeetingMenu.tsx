@@ -4,21 +4,17 @@ import type { MeetingResponse } from '../../api/generated';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useCancelMeeting, useCanEditMeeting } from '../../hooks/Meetings/useMeetings';
+import { hasMeetingEnded } from '../../utils/meetings';
 import ShareToChannelSheet from '../Chat/ShareToChannelSheet';
 import ConfirmingMenuButton from '../Common/ConfirmingMenuButton';
 import IconButton from '../Common/IconButton';
 
-const CANCEL_CONFIRMATION = {
-  title: 'Call this meeting off?',
-  message: 'The invitees are told. This can’t be undone.',
-  confirmLabel: 'Call it off',
-};
-
 interface MeetingMenuProps {
   meeting: MeetingResponse;
+  now: Date;
 }
 
-export default function MeetingMenu({ meeting }: MeetingMenuProps): ReactNode {
+export default function MeetingMenu({ meeting, now }: MeetingMenuProps): ReactNode {
   const navigation = useAppNavigation();
   const canEdit = useCanEditMeeting(meeting);
   const shareSheet = useDisclosure();
@@ -43,7 +39,13 @@ export default function MeetingMenu({ meeting }: MeetingMenuProps): ReactNode {
             label: 'Cancel meeting',
             icon: 'calendar-remove',
             isDestructive: true,
-            confirmation: CANCEL_CONFIRMATION,
+            confirmation: {
+              title: 'Call this meeting off?',
+              message: hasMeetingEnded(meeting, now)
+                ? 'Its record becomes read-only. This can’t be undone.'
+                : 'The invitees are told. This can’t be undone.',
+              confirmLabel: 'Call it off',
+            },
             onPress: cancelMeeting.mutate,
           },
         ]}

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MeetingSummary } from '../../api/generated';
-import { colors, layout, radius } from '../../config/theme';
+import { colors, layout, radius, spacing } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { useCurrentUser } from '../../hooks/Common/useSession';
 import { formatTime } from '../../utils/dates';
 import {
@@ -26,6 +27,7 @@ export default function MeetingRow({ meeting, now }: MeetingRowProps): ReactNode
   const { title, agenda, isCancelled } = meeting;
   const navigation = useAppNavigation();
   const userId = useCurrentUser().id;
+  const isLargeText = useIsLargeText();
   const rsvp = meeting.invitees.find((invitee) => invitee.userId === userId)?.rsvp;
   const isAttending = !isCancelled && rsvp !== 'declined';
   const countdown = isAttending && formatCountdown(meeting, now);
@@ -70,18 +72,30 @@ export default function MeetingRow({ meeting, now }: MeetingRowProps): ReactNode
           {details}
         </AppText>
       </View>
-      <AvatarGroup
-        userIds={listParticipantIds(meeting).filter((id) => id !== userId)}
-        fill="surface"
-      />
+      {!isLargeText && (
+        <AvatarGroup
+          userIds={listParticipantIds(meeting).filter((id) => id !== userId)}
+          fill="surface"
+        />
+      )}
     </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 68, borderBottomWidth: 1, borderBottomColor: colors.border },
+  row: {
+    minHeight: 68,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   times: { minWidth: 44 },
-  marker: { width: 3, height: 40, borderRadius: radius.full, backgroundColor: colors.borderStrong },
+  marker: {
+    width: 3,
+    alignSelf: 'stretch',
+    borderRadius: radius.full,
+    backgroundColor: colors.borderStrong,
+  },
   activeMarker: { backgroundColor: colors.accent },
   cancelled: { textDecorationLine: 'line-through' },
 });

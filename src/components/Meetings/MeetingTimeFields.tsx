@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../config/theme';
+import { layout } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import type { MeetingForm } from '../../hooks/Meetings/useMeetingForms';
 import { formatWeekdayDate } from '../../utils/dates';
 import { calculateMovedEnd, replaceDatePart } from '../../utils/meetings';
@@ -19,6 +20,8 @@ interface MeetingTimeFieldsProps {
 }
 
 export default function MeetingTimeFields({ form }: MeetingTimeFieldsProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   function handleChange(name: 'startsAt' | 'endsAt', part: 'date' | 'time', picked: Date): void {
     const times = form.getValues();
     const instant = replaceDatePart(times[name], part, picked);
@@ -34,7 +37,7 @@ export default function MeetingTimeFields({ form }: MeetingTimeFieldsProps): Rea
       name={name}
       render={({ field, fieldState }) => (
         <Field label={label} error={fieldState.error?.message}>
-          <View style={styles.row}>
+          <View style={isLargeText ? layout.stack : layout.fieldRow}>
             <DateTimeField
               label={`${noun} date`}
               isLabelHidden
@@ -42,7 +45,7 @@ export default function MeetingTimeFields({ form }: MeetingTimeFieldsProps): Rea
               value={field.value}
               formatValue={formatWeekdayDate}
               onChange={(picked) => handleChange(name, 'date', picked)}
-              style={styles.date}
+              style={!isLargeText && layout.fill}
             />
             <DateTimeField
               label={`${noun} time`}
@@ -50,7 +53,7 @@ export default function MeetingTimeFields({ form }: MeetingTimeFieldsProps): Rea
               mode="time"
               value={field.value}
               onChange={(picked) => handleChange(name, 'time', picked)}
-              style={styles.time}
+              style={!isLargeText && styles.time}
             />
           </View>
         </Field>
@@ -60,7 +63,5 @@ export default function MeetingTimeFields({ form }: MeetingTimeFieldsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  date: { flex: 1 },
   time: { width: 124 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Rsvp } from '../../api/generated';
 import { layout, spacing } from '../../config/theme';
@@ -23,30 +23,38 @@ export default function RsvpCard({ meetingId, rsvp }: RsvpCardProps): ReactNode 
   const setRsvp = useSetRsvp(meetingId);
   return (
     <Card style={styles.card}>
-      <AppText variant="bodyMedium" style={layout.fill}>
+      <AppText variant="bodyMedium" style={styles.label}>
         {STATE_LABELS[rsvp]}
       </AppText>
-      {rsvp !== 'declined' && (
-        <Button
-          label="Decline"
-          variant="secondary"
-          isCompact
-          isDisabled={setRsvp.isPending}
-          onPress={() => setRsvp.mutate('declined')}
-        />
-      )}
-      {rsvp !== 'accepted' && (
-        <Button
-          label="Accept"
-          isCompact
-          isDisabled={setRsvp.isPending}
-          onPress={() => setRsvp.mutate('accepted')}
-        />
-      )}
+      <View style={layout.row}>
+        {rsvp !== 'declined' && (
+          <Button
+            label="Decline"
+            variant="secondary"
+            isCompact
+            isDisabled={setRsvp.isPending}
+            onPress={() => setRsvp.mutate('declined')}
+          />
+        )}
+        {rsvp !== 'accepted' && (
+          <Button
+            label="Accept"
+            isCompact
+            isDisabled={setRsvp.isPending}
+            onPress={() => setRsvp.mutate('accepted')}
+          />
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  label: { flexGrow: 1 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+  },
 });

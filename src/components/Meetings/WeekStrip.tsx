@@ -2,7 +2,7 @@ import { format } from 'date-fns';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, layout, radius, sizes, spacing } from '../../config/theme';
+import { colors, layout, MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '../../config/theme';
 import { useWeekMeetings } from '../../hooks/Meetings/useMeetings';
 import { playHaptic } from '../../services/feedback';
 import { formatWeekdayDate, parseDate } from '../../utils/dates';
@@ -67,7 +67,7 @@ export default function WeekStrip({ selectedDate, today, onSelect }: WeekStripPr
                 variant="caption"
                 color={isSelected ? 'textInverse' : 'textMuted'}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {format(parseDate(date), 'EEE')}
               </AppText>
@@ -75,7 +75,7 @@ export default function WeekStrip({ selectedDate, today, onSelect }: WeekStripPr
                 variant="headline"
                 color={isSelected ? 'textInverse' : restingColor}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {format(parseDate(date), 'd')}
               </AppText>
@@ -96,7 +96,8 @@ const styles = StyleSheet.create({
   selector: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   days: {
     flexDirection: 'row',
-    padding: spacing.sm,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
     backgroundColor: colors.background,

@@ -16,6 +16,7 @@ import {
   createMeetingBodyInviteeIdsMax,
   updateMeetingBody,
 } from '../../api/generated/requestSchemas';
+import { showToast } from '../../services/feedback';
 import type { MeetingRoutes } from '../../types/routes/meetings';
 import { pickChangedFields } from '../../utils/changedFields';
 import { parseDate } from '../../utils/dates';
@@ -100,8 +101,13 @@ export function useMeetingNotesForm({
   return useApiForm({
     schema: notesSchema,
     defaultValues: { notes },
-    mutationFn: (values) => updateMeeting(id, values),
+    mutationFn: (values) => updateMeeting(id, { ...values, baseNotes: notes }),
     changes: ['meeting.changed'],
+    onSuccess(meeting, values) {
+      if (meeting.notes !== values.notes?.trim()) {
+        showToast('info', 'A colleague also edited the notes. Both edits were kept.');
+      }
+    },
     onSaved: () => navigation.goBack(),
   });
 }

@@ -27,7 +27,7 @@ export default function StockMovementFormScreen({
         control={form.control}
         name="quantity"
         label={label}
-        detail={`${formatQuantity(item.quantity, item.unit)} on hand`}
+        hint={`${formatQuantity(item.quantity, item.unit)} on hand`}
         keyboardType="number-pad"
         autoFocus
         {...getNextFieldProps(() => form.setFocus('note'))}

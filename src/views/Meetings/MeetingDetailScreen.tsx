@@ -15,7 +15,7 @@ export default function MeetingDetailScreen({ route }: ScreenProps<'MeetingDetai
     <RecordScreen
       query={query}
       title="Meeting"
-      renderActions={(meeting) => <MeetingMenu meeting={meeting} />}
+      renderActions={(meeting) => <MeetingMenu meeting={meeting} now={now} />}
       renderFooter={(meeting) => <MeetingActionBar meeting={meeting} now={now} />}
     >
       {(meeting) => <MeetingRecord meeting={meeting} now={now} />}

@@ -138,6 +138,18 @@ test('a past meeting takes notes', async () => {
   expect(await screen.findByText('We ship on Friday.')).toBeOnTheScreen();
 });
 
+test('notes that a colleague saves meanwhile are kept', async () => {
+  const { admin, path } = await scheduleMeeting();
+  await openMeeting(admin);
+  await pressControl('Add notes');
+  await fillField('Notes', 'We ship on Friday.');
+  await admin.callApi('PATCH', path, { notes: 'Ben orders lamps.' });
+
+  await pressControl('Save notes');
+
+  expect(await screen.findByText('Ben orders lamps.\nWe ship on Friday.')).toBeOnTheScreen();
+});
+
 test('an action item becomes a ticket in one tap', async () => {
   const { admin } = await scheduleMeeting();
   await admin.callApi('POST', '/projects', { name: 'Controller', key: 'CTL' });
