@@ -1,7 +1,13 @@
+import { addDays } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
-import type { ModuleResponse, ProjectResponse, TicketResponse } from '../../../src/api/generated';
-import { Phone, type Scenarios } from '../Phone';
+import type {
+  CycleResponse,
+  ModuleResponse,
+  ProjectResponse,
+  TicketResponse,
+} from '../../../src/api/generated';
+import type { Phone, Scenarios } from '../Phone';
 
 const LONG_NAME =
   'Replace the firmware update mechanism of every first-generation ceiling controller';
@@ -37,8 +43,10 @@ export const scenarios: Scenarios = {
     );
     await mouse.move(width / 2 + 20, top + 170);
     await phone.captureScreen('drag');
-    await mouse.move(width * 0.3, height - 70, { steps: 10 });
+    await mouse.move(width * 0.9, height - 70, { steps: 10 });
     await phone.captureScreen('drag-bar');
+    // Released on its own column, so that later scenarios find the board unchanged.
+    await mouse.move(width * 0.3, height - 70, { steps: 5 });
     await mouse.up();
   },
 
@@ -62,6 +70,8 @@ export const scenarios: Scenarios = {
     await openBoard(phone);
     await phone.pressControl('Progress');
     await phone.captureScreen('progress');
+    await phone.page.getByLabel(/^Sam.*tickets?$/).scrollIntoViewIfNeeded();
+    await phone.captureScreen('progress-assignees');
     await phone.pressControl('Previous cycle');
     await phone.captureScreen('progress-ended');
     await phone.pressControl('Back');
@@ -74,6 +84,11 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Close');
     await phone.openTab('Modules');
     await phone.captureScreen('modules');
+    await phone.pressControl('New module');
+    await phone.fillField('Name', 'Pairing');
+    await phone.pressControl('Create module');
+    await phone.waitForText('already has a module');
+    await phone.captureScreen('module-form');
   },
 
   async withoutProductRole(phone) {
@@ -95,6 +110,51 @@ export const scenarios: Scenarios = {
     await phone.captureScreen('empty-project');
     await phone.pressControl('Progress');
     await phone.captureScreen('empty-progress');
+    await phone.pressControl('Back');
+    await phone.pressControl('Replace the firmware');
+    await phone.pressControl('Cycles and modules');
+    await phone.captureScreen('empty-cycles');
+    await phone.openTab('Modules');
+    await phone.captureScreen('empty-modules');
+  },
+
+  async endedProject(phone) {
+    await phone.signUp();
+    const { id } = await phone.callApi<ProjectResponse>('POST', '/projects', {
+      name: 'Firmware',
+      key: 'FIRMW',
+    });
+    const cycle = await phone.callApi<CycleResponse>('POST', `/projects/${id}/cycles`, {
+      name: LONG_NAME.slice(0, 80),
+      startDate: addDays(new Date(), -30).toISOString().slice(0, 10),
+      endDate: addDays(new Date(), -2).toISOString().slice(0, 10),
+    });
+    for (let index = 0; index < 50; index += 1) {
+      await phone.callApi('POST', `/projects/${id}/tickets`, {
+        clientId: randomUUID(),
+        title: LONG_NAME,
+        points: 21,
+        cycleId: cycle.id,
+      });
+    }
+    await phone.openTab('Board');
+    await phone.waitForText('50 unfinished tickets');
+    await phone.captureScreen('carry-over');
+    await phone.pressControl('Progress');
+    await phone.page.getByText('Ideal pace').scrollIntoViewIfNeeded();
+    await phone.captureScreen('progress-long');
+    await phone.pressControl('Back');
+    await phone.pressControl('Firmware');
+    await phone.pressControl('Cycles and modules');
+    await phone.pressControl('More actions');
+    await phone.pressControl('Archive project');
+    await phone.waitForText('Archive this project?');
+    await phone.pressControl('Archive');
+    await phone.waitForText('This project is archived');
+    await phone.captureScreen('archived-cycles');
+    await phone.pressControl('Back');
+    await phone.pressControl('FIRMW-50');
+    await phone.captureScreen('archived-ticket');
   },
 
   async refusedChange(phone) {
@@ -144,6 +204,17 @@ export const scenarios: Scenarios = {
     await phone.captureLoadStates('ticket', /api\/tickets/, async () => {
       await phone.openTab('Board');
       await openFeaturedTicket(phone);
+    });
+    await phone.captureLoadStates('ticket-activity', /\/edits/, async () => {
+      await phone.openTab('Board');
+      await openFeaturedTicket(phone);
+      await phone.pressControl('More actions');
+      await phone.pressControl('Activity history');
+    });
+    await phone.captureLoadStates('cycles', /\/cycles/, async () => {
+      await phone.openTab('Board');
+      await phone.pressControl('Controller app');
+      await phone.pressControl('Cycles and modules');
     });
   },
 };

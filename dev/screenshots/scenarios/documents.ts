@@ -1,4 +1,5 @@
 import type { Phone, Scenarios } from '../Phone';
+import { pickFiles } from '../pickFiles';
 
 const LONG_NAME =
   'Angebot Müller & Söhne für die Beleuchtung der Hotellobby, überarbeitete Fassung';
@@ -7,21 +8,6 @@ const MEGABYTE = 1024 * 1024;
 async function openDocuments(phone: Phone): Promise<void> {
   await phone.openTab('More');
   await phone.pressControl('Documents');
-}
-
-async function pickFiles(phone: Phone, sizesByName: Record<string, number>): Promise<void> {
-  await phone.pressControl('Upload files');
-  const [fileChooser] = await Promise.all([
-    phone.page.waitForEvent('filechooser'),
-    phone.pressControl('Choose a file'),
-  ]);
-  await fileChooser.setFiles(
-    Object.entries(sizesByName).map(([name, size]) => ({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.alloc(size),
-    })),
-  );
 }
 
 export const scenarios: Scenarios = {
@@ -46,6 +32,9 @@ export const scenarios: Scenarios = {
     await phone.signIn('maya');
     await openDocuments(phone);
     await phone.pressControl('Search documents');
+    await phone.fillField('File name', 'zebra');
+    await phone.waitForText('Nothing matches');
+    await phone.captureScreen('search-empty');
     await phone.fillField('File name', 'alder');
     await phone.waitForText('north wall');
     await phone.captureScreen('search');
@@ -71,22 +60,47 @@ export const scenarios: Scenarios = {
     await phone.signUp();
     await openDocuments(phone);
     await phone.captureScreen('empty');
+    await phone.pressControl('Trash');
+    await phone.captureScreen('trash-empty');
+    await phone.pressControl('Back');
     await phone.pressControl('New folder');
     await phone.fillField('Name', LONG_NAME);
     await phone.captureScreen('new-folder');
     await phone.pressControl('Create folder');
-    await pickFiles(phone, { 'Showroom tour.mov': 26 * MEGABYTE, [`${LONG_NAME}.pdf`]: MEGABYTE });
+    await pickFiles(phone, 'Upload files', {
+      'Showroom tour.mov': 26 * MEGABYTE,
+      [`${LONG_NAME}.pdf`]: MEGABYTE,
+    });
     await phone.waitForText('Maya · Today');
     await phone.page.route(
       /api\/documents$/,
       (route) => route.request().method() === 'POST' || route.continue(),
     );
-    await pickFiles(phone, { 'Spring catalogue.pdf': 2 * MEGABYTE, 'Price list.xlsx': MEGABYTE });
+    await pickFiles(phone, 'Upload files', {
+      'Spring catalogue.pdf': 2 * MEGABYTE,
+      'Price list.xlsx': MEGABYTE,
+    });
+    await phone.page.getByText('Waiting').last().scrollIntoViewIfNeeded();
     await phone.saveScreenshot('uploading');
+    await phone.pressControl(`${LONG_NAME}.pdf`);
+    await phone.captureScreen('document-long');
   },
 
   async loadStates(phone) {
     await phone.signIn('maya');
     await phone.captureLoadStates('documents', /api\/documents/, () => openDocuments(phone));
+    await phone.captureLoadStates('document', /api\/documents\//, async () => {
+      await openDocuments(phone);
+      await phone.pressControl('Q2 forecast');
+    });
+    await phone.captureLoadStates('search', /api\/documents\?query/, async () => {
+      await openDocuments(phone);
+      await phone.pressControl('Search documents');
+      await phone.fillField('File name', 'alder');
+    });
+    await phone.captureLoadStates('trash', /api\/trash/, async () => {
+      await openDocuments(phone);
+      await phone.pressControl('Trash');
+    });
   },
 };

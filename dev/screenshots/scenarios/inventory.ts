@@ -1,9 +1,14 @@
 import type { InventoryCategoryResponse } from '../../../src/api/generated';
-import { Phone, type Scenarios } from '../Phone';
+import type { Phone, Scenarios } from '../Phone';
 
 async function openInventory(phone: Phone): Promise<void> {
   await phone.openTab('More');
   await phone.pressControl('Inventory');
+}
+
+async function openCategories(phone: Phone): Promise<void> {
+  await phone.pressControl('More actions');
+  await phone.pressControl('Manage categories');
 }
 
 export const scenarios: Scenarios = {
@@ -25,10 +30,13 @@ export const scenarios: Scenarios = {
   async categories(phone) {
     await phone.signIn('tomas');
     await openInventory(phone);
-    await phone.pressControl('More actions');
-    await phone.pressControl('Manage categories');
-    await phone.pressControl('Fixtures');
+    await phone.fillField('Search by name or SKU', 'zebra');
+    await phone.waitForText('No matching items');
+    await phone.captureScreen('search-empty');
+    await openCategories(phone);
     await phone.captureScreen('categories');
+    await phone.pressControl('Fixtures');
+    await phone.captureScreen('category-form');
   },
 
   async withoutOperationsRole(phone) {
@@ -42,6 +50,9 @@ export const scenarios: Scenarios = {
     await phone.signUp();
     await openInventory(phone);
     await phone.captureScreen('empty');
+    await openCategories(phone);
+    await phone.captureScreen('categories-empty');
+    await phone.pressControl('Back');
     const category = await phone.callApi<InventoryCategoryResponse>(
       'POST',
       '/inventory/categories',
@@ -60,6 +71,9 @@ export const scenarios: Scenarios = {
     await phone.captureScreen('list-long');
     await phone.pressControl('Hexagon');
     await phone.captureScreen('item-long');
+    await phone.page.getByText('History').scrollIntoViewIfNeeded();
+    await phone.page.getByText(/ after$/).scrollIntoViewIfNeeded();
+    await phone.captureScreen('history-long');
   },
 
   async loadStates(phone) {

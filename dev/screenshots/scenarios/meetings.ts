@@ -1,4 +1,6 @@
-import { Phone, type Scenarios } from '../Phone';
+import { randomUUID } from 'node:crypto';
+
+import type { Phone, Scenarios } from '../Phone';
 
 async function openMeetings(phone: Phone): Promise<void> {
   await phone.signIn('maya');
@@ -40,6 +42,9 @@ export const scenarios: Scenarios = {
     await phone.signUp('Ops', 'Maximiliane Alexandra Featherstonehaugh-Okafor');
     await phone.openTab('Meetings');
     await phone.captureScreen('empty');
+    await phone.pressControl('Past meetings');
+    await phone.captureScreen('past-empty');
+    await phone.pressControl('Back');
     await phone.pressControl('Schedule meeting');
     await phone.waitForText('New meeting');
     await phone.pressControl('Schedule meeting');
@@ -55,14 +60,33 @@ export const scenarios: Scenarios = {
     await phone.pressControl('More actions');
     await phone.pressControl('Cancel meeting');
     await phone.pressControl('Call it off');
+    await phone.waitForText('This meeting was cancelled');
+    await phone.openApp();
+    await phone.openTab('Meetings');
+    await phone.waitForText('Cancelled');
+    await phone.pressControl('Quarterly review');
     await phone.captureScreen('cancelled');
     await phone.pressControl('Back');
     await phone.captureScreen('list-cancelled');
   },
 
+  async withoutInvitation(phone) {
+    await openMeetings(phone);
+    await phone.page.route(/api\/meetings\//, (route) =>
+      route.continue({ url: `${phone.serverUrl}/api/meetings/${randomUUID()}` }),
+    );
+    await phone.pressControl('Firmware 2.4 review');
+    await phone.waitForText('No longer available');
+    await phone.captureScreen('detail-unavailable');
+  },
+
   async loadStates(phone) {
     await phone.signIn('maya');
     await phone.captureLoadStates('list', /api\/meetings/, () => phone.openTab('Meetings'));
+    await phone.captureLoadStates('past', /isLatestFirst/, async () => {
+      await phone.openTab('Meetings');
+      await phone.pressControl('Past meetings');
+    });
     await phone.captureLoadStates('detail', /api\/meetings\//, async () => {
       await phone.openTab('Meetings');
       await phone.pressControl('Firmware 2.4 review');
