@@ -128,13 +128,17 @@ async def update_channel(
 async def add_channel_members(
     session: AsyncSession, *, membership: Membership, channel_id: UUID, user_ids: list[UUID]
 ) -> None:
+    """An admin adds anyone. In a channel that has lost its last admin, any member adds an admin."""
     conversation = await _get_private_channel_for_update(
         session, membership=membership, channel_id=channel_id
     )
-    require_permission(membership, Permission.ADMINISTER_WORKSPACE)
-    await get_active_memberships(
+    new_members = await get_active_memberships(
         session, workspace_id=membership.workspace_id, user_ids=user_ids, field="userIds"
     )
+    if not all(member.is_admin for member in new_members) or await _includes_admin(
+        session, workspace_id=membership.workspace_id, user_ids=conversation.member_ids
+    ):
+        require_permission(membership, Permission.ADMINISTER_WORKSPACE)
     member_ids = list({*conversation.member_ids, *user_ids})
     await _replace_members(session, conversation=conversation, user_ids=member_ids)
     record_channel_change(session, conversation=replace(conversation, member_ids=member_ids))
@@ -155,10 +159,9 @@ async def remove_channel_member(
             message="That person isn’t in this channel.",
         )
     remaining_ids = set(conversation.member_ids) - {user_id}
-    remaining_members = await list_active_memberships(
+    if membership.is_admin and not await _includes_admin(
         session, workspace_id=membership.workspace_id, user_ids=remaining_ids
-    )
-    if membership.is_admin and not any(member.is_admin for member in remaining_members):
+    ):
         raise LastChannelAdminError(
             f"user_id={user_id} is the last admin in channel_id={channel_id}"
         )
@@ -167,6 +170,13 @@ async def remove_channel_member(
         session, conversation=conversation, member_ids=remaining_ids
     )
     record_channel_change(session, conversation=conversation)
+
+
+async def _includes_admin(
+    session: AsyncSession, *, workspace_id: UUID, user_ids: Collection[UUID]
+) -> bool:
+    members = await list_active_memberships(session, workspace_id=workspace_id, user_ids=user_ids)
+    return any(member.is_admin for member in members)
 
 
 async def _get_named_channel_for_update(

@@ -24,7 +24,7 @@ class ChannelIsPublicError(ConflictError):
 
 class LastChannelAdminError(ConflictError):
     code = "last_channel_admin"
-    message = "This channel needs an admin. Add another one first, or archive the channel."
+    message = "This channel needs an admin. Add another one before you leave."
 
 
 class ConversationBlockedError(ConflictError):

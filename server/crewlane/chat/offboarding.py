@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from crewlane.chat.access import load_conversations
+from crewlane.chat.access import Conversation, load_conversations
 from crewlane.chat.editing import erase_messages
 from crewlane.chat.events import record_channel_change
 from crewlane.chat.models import Channel, ChannelMember, Message, MessageMention
@@ -35,7 +35,10 @@ async def remove_member_from_chat(
         session, workspace_id=workspace_id, channel_ids=set(left_channels.scalars())
     )
     for conversation in conversations.values():
-        record_channel_change(session, conversation=conversation)
+        if conversation.member_ids:
+            record_channel_change(session, conversation=conversation)
+        else:
+            await _release_channel_name(session, conversation=conversation)
     await session.exec(
         delete(MessageMention).where(
             col(MessageMention.workspace_id) == workspace_id, col(MessageMention.user_id) == user_id
@@ -67,3 +70,10 @@ async def erase_messages_of_member(
             root.version += 1
     for conversation in conversations.values():
         record_channel_change(session, conversation=conversation)
+
+
+async def _release_channel_name(session: AsyncSession, *, conversation: Conversation) -> None:
+    """Nobody can read or rename a private channel without members, so it must not hold a name."""
+    key = {"workspace_id": conversation.workspace_id, "id": conversation.id}
+    channel = await session.get_one(Channel, key)
+    channel.name = channel.id.hex

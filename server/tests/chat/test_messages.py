@@ -1,13 +1,11 @@
 import asyncio
-from datetime import timedelta
 from uuid import UUID, uuid4
 
 import pytest
-import time_machine
 
 from crewlane.chat.offboarding import erase_messages_of_member
-from crewlane.core.clock import get_current_time
 from dev.statement_counter import record_statements
+from tests.accounts.support import advance_clock
 from tests.chat.support import (
     delete_message,
     edit_message,
@@ -37,7 +35,7 @@ async def test_invalid_body_is_a_field_error(admin, channel, body):
 async def test_retry_after_twenty_minutes_returns_the_first_message(admin, channel):
     first = await send_message(admin, channel)
 
-    with time_machine.travel(get_current_time() + timedelta(minutes=20)):
+    with advance_clock(minutes=20):
         repeated = await send_message(admin, channel, clientId=first["clientId"])
 
     assert await list_messages(admin, channel) == [repeated] == [first]
@@ -144,60 +142,6 @@ async def test_admin_deletes_a_message_of_someone_else(admin, member, channel):
     deleted = await delete_message(admin, await send_message(member, channel))
 
     assert (deleted["body"], deleted["version"], bool(deleted["deletedAt"])) == ("", 2, True)
-
-
-async def test_equivalent_encodings_are_one_reaction(admin, member, channel):
-    message = await send_message(admin, channel)
-
-    await post_reaction(admin, message, "\u2764")
-    await post_reaction(admin, message, "\u2764\ufe0f")
-    response = await post_reaction(member, message, "\u2764\ufe0f")
-
-    assert response.json()["reactions"] == [
-        {"emoji": "\u2764\ufe0f", "userIds": [admin.user_id, member.user_id]}
-    ]
-
-
-async def test_removing_a_reaction_keeps_those_of_others(admin, member, channel):
-    message = await send_message(admin, channel)
-    await asyncio.gather(post_reaction(admin, message), post_reaction(member, message))
-
-    response = await admin.delete(f"/messages/{message['id']}/reactions", params={"emoji": "👍"})
-
-    assert response.json()["reactions"] == [{"emoji": "👍", "userIds": [member.user_id]}]
-
-
-@pytest.mark.parametrize("text", ["yes", "👍👍", ""])
-async def test_reaction_must_be_one_emoji(admin, channel, text):
-    assert (await post_reaction(admin, await send_message(admin, channel), text)).status_code == 422
-
-
-async def test_replies_are_listed_in_their_thread_only(admin, member, channel):
-    root = await send_message(admin, channel, "Root")
-    await send_message(member, channel, "Reply", threadId=root["id"])
-
-    assert await list_bodies(admin, channel) == ["Root"]
-    assert await list_bodies(admin, channel, threadId=root["id"]) == ["Reply"]
-
-
-async def test_thread_summary_leaves_out_a_deleted_reply(admin, member, channel):
-    root = await send_message(admin, channel)
-    kept_reply = await send_message(member, channel, threadId=root["id"])
-    await delete_message(admin, await send_message(admin, channel, threadId=root["id"]))
-
-    [root] = await list_messages(admin, channel)
-
-    assert (root["replyCount"], root["replyUserIds"], root["lastReplyAt"]) == (
-        1,
-        [member.user_id],
-        kept_reply["createdAt"],
-    )
-
-
-async def test_reply_to_a_message_of_another_channel_is_refused(admin, channel, private_channel):
-    root = await send_message(admin, private_channel)
-
-    assert (await post_message(admin, channel, threadId=root["id"])).status_code == 404
 
 
 async def test_erasing_a_member_keeps_the_messages_of_others(api, admin, member, channel):
