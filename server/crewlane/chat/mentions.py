@@ -1,29 +1,20 @@
-import re
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.chat.access import Conversation
 from crewlane.chat.models import Message, MessageMention
+from crewlane.notifications.mentions import find_mentioned_ids
 from crewlane.workspaces.access import list_active_memberships
-
-MENTION_PATTERN = re.compile(r"<@([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})>")
-LEADING_MENTIONS_PATTERN = re.compile(rf"^(?:{MENTION_PATTERN.pattern}[\s,:]*)+")
-
-
-def remove_mentions(body: str) -> str:
-    """Return `body` for a place that stores text and cannot look names up."""
-    return MENTION_PATTERN.sub("@…", LEADING_MENTIONS_PATTERN.sub("", body))
 
 
 async def store_mentions(
     session: AsyncSession, *, message: Message, conversation: Conversation
 ) -> list[UUID]:
     """Return the mentioned members who can read `message`. Any other mention is only text."""
-    user_ids = {UUID(value) for value in MENTION_PATTERN.findall(message.body)}
     reader_ids = {
         user_id
-        for user_id in user_ids
+        for user_id in find_mentioned_ids(message.body)
         if user_id != message.author_id and conversation.is_readable_by(user_id)
     }
     if not reader_ids:

@@ -4,19 +4,18 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists
-from sqlmodel import col, select, update
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.chat.access import Conversation
-from crewlane.chat.mentions import remove_mentions
 from crewlane.chat.models import ChannelReadState, MemberBlock, Message, MessageKind
 from crewlane.core.record_types import RecordType
 from crewlane.notifications.models import Notification, NotificationKind
 from crewlane.notifications.service import (
-    MAX_BODY_LENGTH,
     create_notification,
     delete_notifications,
     mark_notifications_read,
+    replace_notification_bodies,
 )
 from crewlane.workspaces.models import Membership
 
@@ -84,7 +83,7 @@ async def notify_direct_recipients(
 async def revise_notifications(
     session: AsyncSession, *, message: Message, mentioned_ids: Collection[UUID]
 ) -> None:
-    """Bring the inbox entries of `message` into line with its edited text."""
+    """Update the inbox entries of `message` to its edited text."""
     await delete_notifications(
         session,
         col(Notification.record_id) == message.id,
@@ -92,14 +91,12 @@ async def revise_notifications(
         col(Notification.recipient_id).not_in(mentioned_ids),
         workspace_id=message.workspace_id,
     )
-    await session.exec(
-        update(Notification)
-        .where(
-            col(Notification.workspace_id) == message.workspace_id,
-            col(Notification.record_id) == message.id,
-            _QUOTES_MESSAGE,
-        )
-        .values(body=_quote_message(message))
+    await replace_notification_bodies(
+        session,
+        col(Notification.record_id) == message.id,
+        _QUOTES_MESSAGE,
+        workspace_id=message.workspace_id,
+        body=_quote_message(message),
     )
 
 
@@ -175,5 +172,4 @@ def _describe_conversation(conversation: Conversation) -> str:
 
 
 def _quote_message(message: Message) -> str:
-    text = remove_mentions(message.body)[:MAX_BODY_LENGTH]
-    return text or ("Shared a file" if message.attachment_count else "")
+    return message.body or ("Shared a file" if message.attachment_count else "")

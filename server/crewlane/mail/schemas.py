@@ -6,6 +6,12 @@ class MailAction(BaseModel):
     url: str
 
 
+class MailItem(BaseModel):
+    label: str
+    title: str
+    text: str
+
+
 class MailAttachment(BaseModel):
     model_config = ConfigDict(ser_json_bytes="base64", val_json_bytes="base64")
 
@@ -21,6 +27,7 @@ class MailContent(BaseModel):
     subject: str
     heading: str
     paragraphs: list[str]
+    items: list[MailItem] = []
     code: str | None = None
     action: MailAction | None = None
     footnote: str | None = None

@@ -1,6 +1,7 @@
 """A member's own notifications and preferences."""
 
 from collections import Counter
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -12,6 +13,7 @@ from crewlane.accounts.models import User
 from crewlane.core.errors import NotFoundError
 from crewlane.core.pagination import PageRequest, RowPage, fetch_page
 from crewlane.core.record_types import get_readable_record_types
+from crewlane.notifications.mentions import resolve_mentions
 from crewlane.notifications.models import Notification, NotificationPreferences
 from crewlane.notifications.schemas import (
     NotificationPage,
@@ -37,13 +39,21 @@ def select_readable_notifications(membership: Membership) -> Select[Notification
     )
 
 
-def build_notification_response(
-    notification: Notification, actor_name: str | None
-) -> NotificationResponse:
-    response = NotificationResponse.model_validate(notification)
-    if actor_name:
-        response.title = f"{actor_name} {notification.title}"
-    return response
+async def build_notification_responses(
+    session: AsyncSession, *, workspace_id: UUID, rows: Sequence[tuple[Notification, str | None]]
+) -> list[NotificationResponse]:
+    """Put the current names into `rows`, which come from `select_readable_notifications`."""
+    bodies = await resolve_mentions(
+        session, workspace_id=workspace_id, texts=[notification.body for notification, _ in rows]
+    )
+    responses = []
+    for (notification, actor_name), body in zip(rows, bodies, strict=True):
+        response = NotificationResponse.model_validate(notification)
+        response.body = body
+        if actor_name:
+            response.title = f"{actor_name} {notification.title}"
+        responses.append(response)
+    return responses
 
 
 async def list_notifications(
@@ -58,8 +68,24 @@ async def list_notifications(
         get_sort_values=lambda row: [row.Notification.created_at, row.Notification.id],
     )
     return NotificationPage(
-        items=[build_notification_response(*row) for row in rows.items],
+        items=await build_notification_responses(
+            session, workspace_id=membership.workspace_id, rows=rows.items
+        ),
         next_cursor=rows.next_cursor,
+    )
+
+
+async def list_unread_notifications(
+    session: AsyncSession, *, membership: Membership, notification_ids: Sequence[UUID]
+) -> list[NotificationResponse]:
+    """Return those of `notification_ids` that are still unread, oldest first."""
+    statement = (
+        select_readable_notifications(membership)
+        .where(col(Notification.id).in_(notification_ids), col(Notification.read_at).is_(None))
+        .order_by(col(Notification.created_at))
+    )
+    return await build_notification_responses(
+        session, workspace_id=membership.workspace_id, rows=(await session.exec(statement)).all()
     )
 
 
@@ -70,7 +96,10 @@ async def get_notification(
     row = (await session.exec(statement)).first()
     if row is None:
         raise NotFoundError(f"notification_id={notification_id} is not in the caller's inbox")
-    return build_notification_response(*row)
+    [response] = await build_notification_responses(
+        session, workspace_id=membership.workspace_id, rows=[row]
+    )
+    return response
 
 
 async def mark_notification_read(

@@ -1,27 +1,16 @@
-from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
 from sqlmodel import col, select, update
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.clock import get_current_time
 from crewlane.integrations.push import PushMessage
-from crewlane.mail.schemas import MailContent
-from crewlane.mail.service import queue_mail
-from crewlane.notifications.inbox import (
-    build_notification_response,
-    get_preferences,
-    select_readable_notifications,
-)
+from crewlane.notifications.digest import queue_digest
+from crewlane.notifications.inbox import list_unread_notifications
 from crewlane.notifications.models import Notification
 from crewlane.notifications.push_tokens import list_push_tokens
-from crewlane.notifications.schemas import NotificationResponse
 from crewlane.runtime import Runtime
 from crewlane.workspaces.access import list_active_memberships
-from crewlane.workspaces.models import Membership
-
-MAX_DIGEST_ITEMS = 20
 
 
 async def push_notification(
@@ -37,7 +26,9 @@ async def push_notification(
         )
         if not tokens or not members:
             return
-        notifications = await _list_unread(session, member=members[0], ids=[notification_id])
+        notifications = await list_unread_notifications(
+            session, membership=members[0], notification_ids=[notification_id]
+        )
     for notification in notifications:
         message = PushMessage(notification.title, notification.body, workspace_id, notification_id)
         for token in tokens:
@@ -57,45 +48,16 @@ async def mail_unread_notifications(runtime: Runtime) -> None:
                 .values(mail_due_at=None)
                 .returning(col(Notification.id))
             )
-            ids = (await session.exec(claim)).scalars().all()
+            notification_ids = (await session.exec(claim)).scalars().all()
             for member in await list_active_memberships(
                 session, workspace_id=workspace_id, user_ids=[recipient_id]
             ):
-                await _queue_digest(session, member=member, ids=ids)
-
-
-async def _list_unread(
-    session: AsyncSession, *, member: Membership, ids: Sequence[UUID]
-) -> list[NotificationResponse]:
-    statement = (
-        select_readable_notifications(member)
-        .where(col(Notification.id).in_(ids), col(Notification.read_at).is_(None))
-        .order_by(col(Notification.created_at))
-    )
-    return [build_notification_response(*row) for row in await session.exec(statement)]
-
-
-async def _queue_digest(session: AsyncSession, *, member: Membership, ids: Sequence[UUID]) -> None:
-    email = member.user.email
-    preferences = await get_preferences(session, membership=member)
-    notifications = await _list_unread(session, member=member, ids=ids)
-    if not (
-        notifications and email and member.user.email_verified_at and preferences.is_mail_enabled
-    ):
-        return
-    workspace_name = member.workspace.name
-    summary = (
-        notifications[0].title
-        if len(notifications) == 1
-        else f"{len(notifications)} unread notifications"
-    )
-    content = MailContent(
-        subject=f"{workspace_name}: {summary}",
-        heading=f"Waiting for you in {workspace_name}",
-        paragraphs=[f"{item.title}\n{item.body}" for item in notifications[:MAX_DIGEST_ITEMS]],
-        footnote="Open your inbox in Crewlane to reply. Turn these emails off under Notifications.",
-    )
-    queue_mail(session, recipient=email, content=content)
+                await queue_digest(
+                    session,
+                    settings=runtime.settings,
+                    membership=member,
+                    notification_ids=notification_ids,
+                )
 
 
 TASKS = {push_notification: None, mail_unread_notifications: timedelta(minutes=1)}

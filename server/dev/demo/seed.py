@@ -13,6 +13,7 @@ from dev.app import create_dev_services
 from dev.demo.board import seed_board
 from dev.demo.chat import seed_chat
 from dev.demo.company import create_demo_company
+from dev.demo.digest import seed_digest
 from dev.demo.documents import seed_documents
 from dev.demo.inventory import seed_inventory
 from dev.demo.meetings import seed_meetings
@@ -37,3 +38,4 @@ async def seed_if_empty(settings: Settings) -> None:
         async with runtime.begin_unscoped_transaction() as session:
             await session.exec(delete(OutgoingMail))
             await session.exec(update(Notification).values(mail_due_at=None))
+        await seed_digest(company)

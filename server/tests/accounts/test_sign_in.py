@@ -1,9 +1,4 @@
-from datetime import timedelta
-
-import time_machine
-
-from crewlane.core.clock import get_current_time
-from tests.accounts.support import post_sign_in, post_sign_up, sign_in, sign_up
+from tests.accounts.support import advance_clock, post_sign_in, post_sign_up, sign_in, sign_up
 from tests.support.api import generate_email, read_json
 
 
@@ -70,7 +65,7 @@ async def test_sign_out_keeps_other_devices_signed_in(api):
 
 
 async def test_expired_token_is_refused(admin):
-    with time_machine.travel(get_current_time() + timedelta(days=181)):
+    with advance_clock(days=181):
         assert (await admin.get("/account")).status_code == 401
 
 

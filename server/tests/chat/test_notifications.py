@@ -28,7 +28,29 @@ async def test_mention_notifies_even_in_a_muted_channel(admin, member, channel):
 
     await send_message(admin, channel, f"{format_mention(member)} quote is ready")
 
-    assert await list_inbox(member) == [("Ada Admin mentioned you in #general", "quote is ready")]
+    assert await list_inbox(member) == [
+        ("Ada Admin mentioned you in #general", "@Ben Member quote is ready")
+    ]
+
+
+async def test_mention_inside_the_text_shows_the_name(admin, member, channel):
+    await send_message(admin, channel, f"Thanks {format_mention(member)}!")
+
+    assert [body for _, body in await list_inbox(member)] == ["Thanks @Ben Member!"]
+
+
+async def test_user_of_another_workspace_is_not_named(api, admin, member, channel):
+    foreign = await api.create_admin()
+
+    await send_message(admin, channel, f"{format_mention(member)} ask {format_mention(foreign)}")
+
+    assert [body for _, body in await list_inbox(member)] == ["@Ben Member ask @someone"]
+
+
+async def test_mention_cut_by_the_length_limit_is_left_out(admin, member, channel):
+    await send_message(admin, channel, "x" * 190 + format_mention(member))
+
+    assert [body for _, body in await list_inbox(member)] == ["x" * 190]
 
 
 async def test_reply_notifies_the_others_in_the_thread(admin, member, channel):
@@ -87,7 +109,16 @@ async def test_edit_replaces_the_quoted_text(admin, member, channel):
 
     read_json(await edit_message(admin, message, f"{format_mention(member)} right"))
 
-    assert [body for _, body in await list_inbox(member)] == ["right"]
+    assert [body for _, body in await list_inbox(member)] == ["@Ben Member right"]
+
+
+async def test_edit_announces_the_changed_inbox_entry(admin, member, channel):
+    message = await send_message(admin, channel, f"{format_mention(member)} wrong")
+    cursor = await member.get_last_sequence()
+
+    read_json(await edit_message(admin, message, f"{format_mention(member)} right"))
+
+    assert "notification.changed" in [event["type"] for event in await member.list_events(cursor)]
 
 
 async def test_edit_that_removes_a_mention_withdraws_it(admin, member, channel):

@@ -1,5 +1,4 @@
 import asyncio
-from datetime import timedelta
 from uuid import UUID
 
 import time_machine
@@ -8,6 +7,7 @@ from pydantic import SecretStr
 from crewlane.core.clock import get_current_time
 from crewlane.huddles.ice_servers import build_ice_servers
 from crewlane.huddles.tasks import expire_huddle_participants
+from tests.accounts.support import advance_clock
 from tests.chat.support import create_channel, list_messages, remove_from_channel
 from tests.huddles.support import (
     join_huddle,
@@ -57,7 +57,7 @@ async def test_huddle_ends_thirty_seconds_after_every_app_is_killed(api, admin, 
     await join_huddle(member, channel)
     cursor = await member.get_last_sequence()
 
-    with time_machine.travel(get_current_time() + timedelta(seconds=31)):
+    with advance_clock(seconds=31):
         await expire_huddle_participants(api.runtime)
 
     assert await member.list_items("/huddles") == []

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 from crewlane.core.record_types import RecordType
 from crewlane.notifications.models import NotificationKind
 from crewlane.notifications.service import create_notification
+from tests.support.api import read_json
 
 
 async def notify_member(recipient, kind=NotificationKind.TICKET_ASSIGNED, **overrides):
@@ -22,3 +23,8 @@ async def notify_member(recipient, kind=NotificationKind.TICKET_ASSIGNED, **over
             recipient_ids=[UUID(recipient.user_id)],
             **arguments,
         )
+
+
+async def save_preferences(client, *, muted_kinds=(), is_mail_enabled=True):
+    body = {"mutedKinds": list(muted_kinds), "isMailEnabled": is_mail_enabled}
+    read_json(await client.put("/notification-preferences", json=body))

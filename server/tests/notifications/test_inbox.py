@@ -2,33 +2,13 @@ from uuid import UUID
 
 from crewlane.core.record_types import RecordType
 from crewlane.notifications.models import NotificationKind
-from crewlane.notifications.tasks import mail_unread_notifications
-from tests.accounts.support import advance_clock
-from tests.notifications.support import notify_member
-from tests.support.api import generate_email, read_json
+from tests.notifications.support import notify_member, save_preferences
+from tests.support.api import read_json
 
 
 async def get_unread_count(client):
     counts = read_json(await client.get("/notifications/unread-counts"))["countsByWorkspaceId"]
     return counts.get(client.workspace_id, 0)
-
-
-async def save_preferences(client, *, muted_kinds=(), is_mail_enabled=True):
-    body = {"mutedKinds": list(muted_kinds), "isMailEnabled": is_mail_enabled}
-    read_json(await client.put("/notification-preferences", json=body))
-
-
-async def list_digests(api, email):
-    with advance_clock(minutes=16):
-        await mail_unread_notifications(api.runtime)
-        return [mail for mail in await api.list_mail(email) if mail["Subject"].startswith("Ops:")]
-
-
-async def list_pushes(api, token):
-    await api.run_deferred_tasks()
-    return [
-        message for device, message in api.runtime.services.push_sender.pushes if device == token
-    ]
 
 
 async def test_title_starts_with_the_actors_name(admin, member):
@@ -104,57 +84,3 @@ async def test_reading_one_lowers_the_count_by_one(admin):
     read_json(await admin.post(f"/notifications/{notification['id']}/read"))
 
     assert await get_unread_count(admin) == 1
-
-
-async def test_unread_notifications_are_mailed_once_as_one_digest(api, admin):
-    await notify_member(admin)
-    await notify_member(admin)
-    await list_digests(api, admin.email)
-
-    [digest] = await list_digests(api, admin.email)
-
-    assert digest["Subject"] == "Ops: 2 unread notifications"
-
-
-async def test_read_notification_is_not_mailed(api, admin):
-    await notify_member(admin)
-    read_json(await admin.post("/notifications/read"))
-
-    assert await list_digests(api, admin.email) == []
-
-
-async def test_digest_can_be_turned_off(api, admin):
-    await save_preferences(admin, is_mail_enabled=False)
-    await notify_member(admin)
-
-    assert await list_digests(api, admin.email) == []
-
-
-async def test_unverified_address_gets_no_digest(api, admin):
-    email = generate_email()
-    read_json(await admin.put("/account/email", json={"email": email}))
-    await notify_member(admin)
-
-    assert await list_digests(api, email) == []
-
-
-async def test_push_names_the_workspace_and_the_notification(api, admin):
-    read_json(await admin.put("/push-token", json={"token": admin.user_id}))
-    await notify_member(admin)
-    [notification] = await admin.list_items("/notifications")
-
-    [push] = await list_pushes(api, admin.user_id)
-
-    assert (str(push.workspace_id), str(push.notification_id)) == (
-        admin.workspace_id,
-        notification["id"],
-    )
-
-
-async def test_device_taken_over_by_another_user_gets_no_push(api, admin, member):
-    for client in (admin, member):
-        read_json(await client.put("/push-token", json={"token": admin.user_id}))
-
-    await notify_member(admin)
-
-    assert await list_pushes(api, admin.user_id) == []

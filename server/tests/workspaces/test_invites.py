@@ -1,9 +1,6 @@
 import asyncio
-from datetime import timedelta
 
-import time_machine
-
-from crewlane.core.clock import get_current_time
+from tests.accounts.support import advance_clock
 from tests.support.api import generate_email, read_json
 
 
@@ -32,7 +29,7 @@ async def test_code_entered_by_two_people_at_once_admits_one(api, admin):
 async def test_code_expires_after_seven_days(api, admin):
     invite = await admin.create_invite()
 
-    with time_machine.travel(get_current_time() + timedelta(days=7, seconds=1)):
+    with advance_clock(days=7, seconds=1):
         response = await post_code(await api.create_user(), invite["code"])
 
     assert response.json()["code"] == "invite_expired"
@@ -41,7 +38,7 @@ async def test_code_expires_after_seven_days(api, admin):
 async def test_resend_renews_an_expired_invite(api, admin):
     invite = await admin.create_invite()
 
-    with time_machine.travel(get_current_time() + timedelta(days=8)):
+    with advance_clock(days=8):
         read_json(await admin.post(f"/invites/{invite['id']}/resend"))
         response = await post_code(await api.create_user(), invite["code"])
 

@@ -17,6 +17,15 @@
           {% for paragraph in content.paragraphs %}
           <p style="margin:0 0 12px;font-size:15px;line-height:22px;color:#35535F;white-space:pre-line">{{ paragraph }}</p>
           {% endfor %}
+          {% for item in content.items %}
+          <div style="margin:8px 0 0;padding:12px 14px;background:#F1F5F6;border-radius:8px">
+            <p style="margin:0 0 2px;font-size:12px;line-height:16px;font-weight:600;color:#0D5A73">{{ item.label }}</p>
+            <p style="margin:0;font-size:15px;line-height:21px;font-weight:600">{{ item.title }}</p>
+            {% if item.text %}
+            <p style="margin:2px 0 0;font-size:14px;line-height:20px;color:#35535F">{{ item.text }}</p>
+            {% endif %}
+          </div>
+          {% endfor %}
           {% if content.code %}
           <p style="margin:20px 0;padding:16px;background:#F1F5F6;border-radius:8px;text-align:center;font:700 28px/34px Menlo,Consolas,monospace;letter-spacing:4px">{{ content.code }}</p>
           {% endif %}
