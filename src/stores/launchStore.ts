@@ -1,10 +1,14 @@
 import { create } from 'zustand';
 
-import type { PushPayload } from '../services/push';
+export interface NotificationTarget {
+  workspaceId: string;
+  /** Without it, the inbox opens. */
+  notificationId?: string;
+}
 
 interface LaunchState {
   inviteCode: string | null;
-  notification: PushPayload | null;
+  notification: NotificationTarget | null;
 }
 
 /** What a link or a tapped notification asked for, until a screen can act on it. */

@@ -2,17 +2,21 @@ import { registerPushToken } from '../api/generated';
 import type { PushService } from '../services/push';
 import type { Services } from '../services/services';
 import { addReconnectListener } from '../stores/connectionStore';
-import { useLaunchStore } from '../stores/launchStore';
+import { type NotificationTarget, useLaunchStore } from '../stores/launchStore';
 import { openWorkspace, useSessionStore } from '../stores/sessionStore';
 
 const INVITE_LINK_PATTERN = /\/invite\/(\w{8})$/;
+const INBOX_LINK_PATTERN = /\/inbox\/([\w-]+)$/;
 
 /** Returns a function that stops listening. */
-export function listenForInviteLinks({ appLinks }: Services): () => void {
+export function listenForAppLinks({ appLinks }: Services): () => void {
   return appLinks.addListener((url) => {
     const inviteCode = INVITE_LINK_PATTERN.exec(url)?.[1];
+    const workspaceId = INBOX_LINK_PATTERN.exec(url)?.[1];
     if (inviteCode) {
       useLaunchStore.setState({ inviteCode });
+    } else if (workspaceId) {
+      openNotificationTarget({ workspaceId });
     }
   });
 }
@@ -42,14 +46,16 @@ export function connectPush(push: PushService): () => void {
   const stopFunctions = [
     useSessionStore.subscribe(registerDevice),
     addReconnectListener(registerDevice),
-    push.addNotificationListener((notification) => {
-      const { workspaces } = useSessionStore.getState();
-      const workspace = workspaces?.find(({ id }) => id === notification.workspaceId);
-      if (workspace) {
-        openWorkspace(workspace);
-        useLaunchStore.setState({ notification });
-      }
-    }),
+    push.addNotificationListener(openNotificationTarget),
   ];
   return () => stopFunctions.forEach((stopFunction) => stopFunction());
+}
+
+function openNotificationTarget(notification: NotificationTarget): void {
+  const { workspaces } = useSessionStore.getState();
+  const workspace = workspaces?.find(({ id }) => id === notification.workspaceId);
+  if (workspace) {
+    openWorkspace(workspace);
+    useLaunchStore.setState({ notification });
+  }
 }

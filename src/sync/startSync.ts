@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { handleAccessLoss, watchForAccessLoss } from './accessLoss';
-import { connectPush, listenForInviteLinks } from './launchRequests';
+import { connectPush, listenForAppLinks } from './launchRequests';
 import { configureApiClient } from '../api/client';
 import { showToast } from '../services/feedback';
 import type { Services } from '../services/services';
@@ -36,7 +36,7 @@ export async function startSync(services: Services): Promise<() => void> {
     persistSession(services),
     watchForAccessLoss(services),
     new OutboxSender(services).start(),
-    listenForInviteLinks(services),
+    listenForAppLinks(services),
     ...(services.push ? [connectPush(services.push)] : []),
   ];
   return () => stopFunctions.forEach((stopFunction) => stopFunction());

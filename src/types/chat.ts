@@ -21,6 +21,7 @@ export interface MessageHandlers {
   openActions: (message: MessageResponse) => void;
   openEmojiPicker: (message: MessageResponse) => void;
   openImage: (file: FileAssetResponse) => void;
+  openReactionList: (message: MessageResponse) => void;
   openThread: (message: MessageResponse) => void;
   toggleReaction: (message: MessageResponse, emoji: string) => void;
 }

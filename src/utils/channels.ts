@@ -35,6 +35,10 @@ export function formatChannelLabel(
   return (names.length > 1 ? names.map(getFirstName) : names).join(', ');
 }
 
+export function describeChannelAccess({ isPrivate }: ChannelResponse): string {
+  return isPrivate ? 'Only the people in it can read it' : 'Open to the whole workspace';
+}
+
 export function isChannelUnread(channel: ChannelResponse): boolean {
   return (
     !channel.isArchived &&

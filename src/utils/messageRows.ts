@@ -7,6 +7,7 @@ const GROUP_INTERVAL_MS = 5 * 60_000;
 const VISIBLE_ROW_COUNT = 4;
 
 export type MessageListRow = { key: string } & (
+  | { type: 'intro' }
   | { type: 'day'; date: string }
   | { type: 'unread' }
   | { type: 'replies'; replyCount: number }
@@ -23,6 +24,8 @@ interface MessageRowSources {
   lastReadNumber: number | null;
   /** The message that the list opens at, which always shows its author. */
   anchorNumber: number | null;
+  /** Whether `messages` begin with the channel's first message. */
+  isChannelStart?: boolean;
   threadRoot?: MessageResponse;
 }
 
@@ -32,6 +35,7 @@ export function buildMessageRows({
   userId,
   lastReadNumber,
   anchorNumber,
+  isChannelStart,
   threadRoot,
 }: MessageRowSources): MessageListRow[] {
   const rows: MessageListRow[] = [];
@@ -58,6 +62,9 @@ export function buildMessageRows({
     });
   }
 
+  if (isChannelStart && messages.length > 0) {
+    rows.push({ type: 'intro', key: 'intro' });
+  }
   if (threadRoot) {
     addDayRow(threadRoot.createdAt, threadRoot.id);
     addMessageRow(threadRoot);

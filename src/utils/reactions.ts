@@ -22,7 +22,10 @@ export function toggleReaction(
   return { ...message, reactions: reactions.filter(({ userIds }) => userIds.length > 0) };
 }
 
-function findReaction(message: MessageResponse, emoji: string): ReactionResponse | undefined {
+export function findReaction(
+  message: MessageResponse,
+  emoji: string,
+): ReactionResponse | undefined {
   return message.reactions.find(
     (reaction) => removeVariationSelectors(reaction.emoji) === removeVariationSelectors(emoji),
   );

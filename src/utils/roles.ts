@@ -1,5 +1,7 @@
 import type { DashboardRole } from '../api/generated';
 
+const MAX_LISTED_ROLE_COUNT = 3;
+
 export const ROLE_LABELS: Record<DashboardRole, string> = {
   finance: 'Finance',
   sales: 'Sales',
@@ -25,5 +27,13 @@ export function formatRoles(member: {
   if (member.isAdmin) {
     return 'Admin';
   }
-  return member.dashboardRoles.map((role) => ROLE_LABELS[role]).join(', ') || 'Member';
+  return summarizeRoles(member.dashboardRoles) || 'Member';
+}
+
+/** Returns "Sales, Finance", or "Sales and 4 more" for a list that would not fit in a row. */
+export function summarizeRoles(roles: readonly DashboardRole[]): string {
+  const labels = roles.map((role) => ROLE_LABELS[role]);
+  return labels.length > MAX_LISTED_ROLE_COUNT
+    ? `${labels[0]} and ${labels.length - 1} more`
+    : labels.join(', ');
 }

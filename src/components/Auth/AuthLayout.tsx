@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import LaneGraphic from './LaneGraphic';
-import { colors, layout, spacing } from '../../config/theme';
+import { colors, layout, spacing, MAX_BAR_FONT_SCALE } from '../../config/theme';
 import AppText from '../Common/AppText';
 import Button, { type ButtonProps } from '../Common/Button';
 
@@ -36,7 +36,7 @@ export default function AuthLayout({
         <View style={styles.topSpace} />
         <LaneGraphic />
         <View style={styles.titles}>
-          <AppText role="heading" variant="display">
+          <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </AppText>
           <AppText color="textSecondary">{subtitle}</AppText>

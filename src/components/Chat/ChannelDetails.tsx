@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import BlockRow from './BlockRow';
 import ChannelAdminRows from './ChannelAdminRows';
 import ChannelIcon from './ChannelIcon';
+import MissingAdminNotice from './MissingAdminNotice';
 import { messageStyles } from './styles/messageStyles';
 import type { ChannelResponse } from '../../api/generated';
 import { layout } from '../../config/theme';
@@ -12,7 +13,7 @@ import { useRemoveChannelMember, useSetChannelMuted } from '../../hooks/Chat/use
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useMember } from '../../hooks/Common/useMembers';
 import { useCurrentUser, useHasPermission } from '../../hooks/Common/useSession';
-import { getCounterpartId } from '../../utils/channels';
+import { describeChannelAccess, getCounterpartId } from '../../utils/channels';
 import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import DestructiveRow from '../Common/DestructiveRow';
@@ -34,6 +35,8 @@ export default function ChannelDetails({ channel }: ChannelDetailsProps): ReactN
   const counterpart = useMember(getCounterpartId(channel, userId));
   const setMuted = useSetChannelMuted(channel.id);
   const removeMember = useRemoveChannelMember(channel.id);
+  const isPrivateChannel = channel.isPrivate && !channel.isDirect;
+  const lacksAdmin = members.length > 0 && !members.some((member) => member.isAdmin);
   const params = { channelId: channel.id };
 
   return (
@@ -44,12 +47,13 @@ export default function ChannelDetails({ channel }: ChannelDetailsProps): ReactN
           <View style={layout.fill}>
             <AppText variant="headline">{channel.name || label}</AppText>
             <AppText variant="label" color="textMuted">
-              {channel.isPrivate ? 'Only its members can read it' : 'Open to the whole workspace'}
+              {counterpart?.email ?? describeChannelAccess(channel)}
             </AppText>
           </View>
         </View>
         {channel.topic !== '' && <AppText color="textSecondary">{channel.topic}</AppText>}
       </Card>
+      {isPrivateChannel && lacksAdmin && <MissingAdminNotice channelId={channel.id} />}
       <RowGroup>
         <ListRow
           icon="account-multiple-outline"
@@ -76,7 +80,7 @@ export default function ChannelDetails({ channel }: ChannelDetailsProps): ReactN
         {counterpart?.status === 'active' && <BlockRow userId={counterpart.userId} />}
       </RowGroup>
       {isAdmin && !channel.isDirect && <ChannelAdminRows channel={channel} />}
-      {channel.isPrivate && !channel.isDirect && (
+      {isPrivateChannel && (
         <RowGroup>
           <DestructiveRow
             icon="logout"

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ChannelResponse } from '../../api/generated';
 import { useChannelMembers, useGetChannelLabel } from '../../hooks/Chat/useChannels';
+import { useReadOnlyReason } from '../../hooks/Chat/useReadOnlyReason';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { formatCount, joinDetails } from '../../utils/text';
 import IconButton from '../Common/IconButton';
@@ -16,6 +17,7 @@ export default function ChannelHeader({ channel }: ChannelHeaderProps): ReactNod
   const navigation = useAppNavigation();
   const label = useGetChannelLabel()(channel);
   const memberCount = useChannelMembers(channel).length;
+  const isReadOnly = useReadOnlyReason(channel) !== null;
   const subtitle = channel.isDirect
     ? 'Direct message'
     : joinDetails(
@@ -30,7 +32,7 @@ export default function ChannelHeader({ channel }: ChannelHeaderProps): ReactNod
         label="Search this conversation"
         onPress={() => navigation.navigate('Search', { channelId: channel.id })}
       />
-      {!channel.isArchived && <HuddleButton channelId={channel.id} />}
+      {!isReadOnly && <HuddleButton channelId={channel.id} />}
       <IconButton
         icon="dots-vertical"
         label="Conversation details"

@@ -7,13 +7,11 @@ import { useAddChannelMember, useRemoveChannelMember } from '../../hooks/Chat/us
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useActiveMembers } from '../../hooks/Common/useMembers';
 import { useCurrentUser, useHasPermission } from '../../hooks/Common/useSession';
-import { formatRoles } from '../../utils/roles';
 import FloatingActionButton from '../Common/FloatingActionButton';
-import ListRow from '../Common/ListRow';
-import MemberAvatar from '../Common/MemberAvatar';
 import MemberPickerSheet from '../Common/MemberPickerSheet';
 import MenuButton from '../Common/MenuButton';
 import QueryList from '../Common/QueryList';
+import MemberRow from '../Members/MemberRow';
 
 interface ChannelMemberListProps {
   channel: ChannelResponse;
@@ -38,11 +36,8 @@ export default function ChannelMemberList({ channel }: ChannelMemberListProps): 
         emptyState={null}
         keyExtractor={({ userId }) => userId}
         renderItem={({ item: member }) => (
-          <ListRow
-            title={member.displayName}
-            subtitle={formatRoles(member)}
-            value={member.userId === ownUserId ? 'You' : undefined}
-            leading={<MemberAvatar userId={member.userId} size={40} />}
+          <MemberRow
+            member={member}
             trailing={
               member.userId !== ownUserId && (
                 <MenuButton

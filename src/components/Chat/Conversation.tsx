@@ -11,6 +11,7 @@ import type { ChannelResponse, MessageResponse } from '../../api/generated';
 import { useGetChannelLabel } from '../../hooks/Chat/useChannels';
 import { useMessageHandlers } from '../../hooks/Chat/useMessageHandlers';
 import { useMessageRows } from '../../hooks/Chat/useMessages';
+import { useReadOnlyReason } from '../../hooks/Chat/useReadOnlyReason';
 import { useLiveHuddle } from '../../hooks/Huddles/useLiveHuddles';
 import type { MessageListRow } from '../../utils/messageRows';
 import Banner from '../Common/Banner';
@@ -40,6 +41,7 @@ export default function Conversation({
   const listRef = useRef<FlashListRef<MessageListRow>>(null);
   const { history, rows } = useMessageRows(channel, threadId, anchor?.number ?? null);
   const interaction = useMessageHandlers();
+  const isReadOnly = useReadOnlyReason(channel) !== null;
   const huddle = useLiveHuddle(channel.id);
   const label = useGetChannelLabel()(channel);
   // Queued messages show even if the history is not on the phone.
@@ -101,11 +103,13 @@ export default function Conversation({
             <MessageList
               key={`${anchor?.id}-${history.data !== undefined}`}
               listRef={listRef}
+              channel={channel}
               history={history}
               rows={rows}
               anchorId={anchor?.id}
               opensAtUnread={!initialAnchor}
               isThread={threadId !== null}
+              isReadOnly={isReadOnly}
               handlers={interaction.handlers}
               onJumpToLatest={jumpToLatest}
             />
@@ -114,7 +118,7 @@ export default function Conversation({
       </QueryBoundary>
       <MessageOverlays
         {...interaction}
-        channel={channel}
+        isReadOnly={isReadOnly}
         isInThread={threadId !== null}
         onEdit={setEditedMessage}
       />

@@ -4,12 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import MessageComposer from './MessageComposer';
 import MessageEditor from './MessageEditor';
 import type { ChannelResponse, MessageResponse } from '../../api/generated';
-import { useIsBlocked } from '../../hooks/Chat/useBlocks';
+import { useReadOnlyReason } from '../../hooks/Chat/useReadOnlyReason';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
-import { useMember } from '../../hooks/Common/useMembers';
-import { useCurrentUser } from '../../hooks/Common/useSession';
-import { getCounterpartId } from '../../utils/channels';
 import ListRow from '../Common/ListRow';
+
+const READ_ONLY_NOTICES = {
+  archived: {
+    icon: 'archive-outline',
+    title: 'This channel is archived',
+    subtitle: 'An admin can restore it.',
+  },
+  counterpartRemoved: {
+    icon: 'account-off-outline',
+    title: 'This person has left',
+    subtitle: 'You can still read your messages.',
+  },
+  counterpartBlocked: {
+    icon: 'cancel',
+    title: 'You blocked this person',
+    subtitle: 'Unblock them to write again.',
+  },
+} as const;
 
 interface ConversationFooterProps {
   channel: ChannelResponse;
@@ -28,39 +43,13 @@ export default function ConversationFooter({
   onQueued,
 }: ConversationFooterProps): ReactNode {
   const navigation = useAppNavigation();
-  const counterpartId = getCounterpartId(channel, useCurrentUser().id);
-  const counterpart = useMember(counterpartId);
-  const isBlocked = useIsBlocked(counterpartId);
-  const openDetails = (): void => navigation.navigate('ChannelDetails', { channelId: channel.id });
-
-  if (channel.isArchived) {
+  const readOnlyReason = useReadOnlyReason(channel);
+  if (readOnlyReason) {
     return (
       <ListRow
-        icon="archive-outline"
-        title="This channel is archived"
-        subtitle="An admin can restore it."
+        {...READ_ONLY_NOTICES[readOnlyReason]}
         hasChevron
-        onPress={openDetails}
-      />
-    );
-  }
-  if (counterpart?.status === 'removed') {
-    return (
-      <ListRow
-        icon="account-off-outline"
-        title="This person has left"
-        subtitle="You can still read your messages."
-      />
-    );
-  }
-  if (isBlocked) {
-    return (
-      <ListRow
-        icon="cancel"
-        title="You blocked this person"
-        subtitle="Unblock them to write again."
-        hasChevron
-        onPress={openDetails}
+        onPress={() => navigation.navigate('ChannelDetails', { channelId: channel.id })}
       />
     );
   }

@@ -20,7 +20,6 @@ interface MessageActionSheetProps {
   isInThread: boolean;
   handlers: MessageHandlers;
   onEdit: () => void;
-  onShowReactions: () => void;
   onDelete: () => void;
   onClose: () => void;
 }
@@ -31,7 +30,6 @@ export default function MessageActionSheet({
   isInThread,
   handlers,
   onEdit,
-  onShowReactions,
   onDelete,
   onClose,
 }: MessageActionSheetProps): ReactNode {
@@ -89,13 +87,13 @@ export default function MessageActionSheet({
         message.reactions.length > 0 && {
           label: 'See who reacted',
           icon: 'emoticon-outline',
-          onPress: onShowReactions,
+          onPress: () => handlers.openReactionList(message),
         },
         !isOwn &&
           message.authorId !== null && {
             label: 'Report message',
             icon: 'flag-outline',
-            onPress: () => navigation.navigate('ReportMessage', { messageId: message.id }),
+            onPress: () => navigation.navigate('ReportMessage', { message }),
           },
         (isOwn || isAdmin) && {
           label: 'Delete message',

@@ -7,6 +7,7 @@ import type { ChannelResponse } from '../../api/generated';
 import { useGetChannelLabel } from '../../hooks/Chat/useChannels';
 import { useMessageComposer } from '../../hooks/Chat/useMessageComposer';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import DiscardChangesGuard from '../Common/DiscardChangesGuard';
 import FileSourceSheet from '../Common/FileSourceSheet';
 import IconButton from '../Common/IconButton';
@@ -30,15 +31,17 @@ export default function MessageComposer({
   const label = useGetChannelLabel()(channel);
   const fileSheet = useDisclosure();
   const hasFiles = composer.files.length > 0;
+  const isLargeText = useIsLargeText();
+  const threadPlaceholder = isLargeText ? 'Reply' : 'Reply in thread';
   const channelPlaceholder =
-    label.length > MAX_PLACEHOLDER_LABEL_LENGTH ? 'Message' : `Message ${label}`;
+    isLargeText || label.length > MAX_PLACEHOLDER_LABEL_LENGTH ? 'Message' : `Message ${label}`;
 
   return (
     <>
       <TypingIndicator conversation={conversation} />
       <MentionComposer
         channel={channel}
-        placeholder={threadId ? 'Reply in thread' : channelPlaceholder}
+        placeholder={threadId ? threadPlaceholder : channelPlaceholder}
         draft={composer.draft}
         allowsEmptyText={hasFiles}
         leadingButton={

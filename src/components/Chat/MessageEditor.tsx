@@ -32,6 +32,7 @@ export default function MessageEditor({
       channel={channel}
       placeholder="Edit message"
       sendLabel="Save"
+      sendIcon="check-bold"
       autoFocus
       allowsEmptyText={message.attachments.length > 0 || message.cardId !== null}
       draft={draft}

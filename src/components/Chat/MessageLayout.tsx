@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { messageStyles } from './styles/messageStyles';
 import { colors, layout, radius, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { useMember } from '../../hooks/Common/useMembers';
 import { SYSTEM_AUTHOR_NAME } from '../../utils/channels';
 import AppText from '../Common/AppText';
@@ -26,6 +28,7 @@ export default function MessageLayout({
   children,
 }: MessageLayoutProps): ReactNode {
   const author = useMember(authorId);
+  const isLargeText = useIsLargeText();
   const avatar = authorId ? (
     <MemberAvatar userId={authorId} size={AVATAR_SIZE} />
   ) : (
@@ -38,7 +41,7 @@ export default function MessageLayout({
       <View style={styles.gutter}>{hasHeader && avatar}</View>
       <View style={layout.fill}>
         {hasHeader && (
-          <View style={layout.row}>
+          <View style={[layout.row, isLargeText && messageStyles.wrappingRow]}>
             <AppText variant="bodyStrong" numberOfLines={1} style={layout.shrink}>
               {authorId ? author?.displayName : SYSTEM_AUTHOR_NAME}
             </AppText>

@@ -2,9 +2,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
+import ConversationIntro from './ConversationIntro';
 import MessageDivider from './MessageDivider';
 import MessageRow from './MessageRow';
 import PendingMessageRow from './PendingMessageRow';
+import type { ChannelResponse } from '../../api/generated';
 import { layout, radius, spacing } from '../../config/theme';
 import type { HistoryQuery } from '../../hooks/Chat/useMessages';
 import type { MessageHandlers } from '../../types/chat';
@@ -18,6 +20,7 @@ const BOTTOM_THRESHOLD = 0.25;
 
 interface MessageListProps {
   listRef: RefObject<FlashListRef<MessageListRow> | null>;
+  channel: ChannelResponse;
   history: HistoryQuery;
   rows: MessageListRow[];
   /** The message to open at. */
@@ -25,17 +28,20 @@ interface MessageListProps {
   /** Whether to open at the first unread message, if there is one, and not at the newest. */
   opensAtUnread: boolean;
   isThread: boolean;
+  isReadOnly: boolean;
   handlers: MessageHandlers;
   onJumpToLatest: () => void;
 }
 
 export default function MessageList({
   listRef,
+  channel,
   history,
   rows,
   anchorId,
   opensAtUnread,
   isThread,
+  isReadOnly,
   handlers,
   onJumpToLatest,
 }: MessageListProps): ReactNode {
@@ -75,6 +81,8 @@ export default function MessageList({
 
   function renderRow(row: MessageListRow): ReactElement {
     switch (row.type) {
+      case 'intro':
+        return <ConversationIntro channel={channel} />;
       case 'day':
         return <MessageDivider label={formatRelativeDay(row.date)} />;
       case 'unread':
@@ -99,6 +107,7 @@ export default function MessageList({
             hasHeader={row.hasHeader}
             isHighlighted={row.key === anchorId}
             isInThread={isThread}
+            isReadOnly={isReadOnly}
             handlers={handlers}
           />
         );

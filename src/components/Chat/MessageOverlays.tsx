@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import MessageActionSheet from './MessageActionSheet';
 import ReactionListSheet from './ReactionListSheet';
-import type { ChannelResponse, MessageResponse } from '../../api/generated';
+import type { MessageResponse } from '../../api/generated';
 import type { MessageInteraction } from '../../hooks/Chat/useMessageHandlers';
 import { useDeleteMessage } from '../../hooks/Chat/useMessageMutations';
 import ConfirmDialog from '../Common/ConfirmDialog';
@@ -10,7 +10,7 @@ import EmojiPicker from '../Common/EmojiPicker';
 import ImageViewer from '../Common/ImageViewer';
 
 interface MessageOverlaysProps extends MessageInteraction {
-  channel: ChannelResponse;
+  isReadOnly: boolean;
   isInThread: boolean;
   onEdit: (message: MessageResponse) => void;
 }
@@ -20,7 +20,7 @@ export default function MessageOverlays({
   overlay,
   setOverlay,
   handlers,
-  channel,
+  isReadOnly,
   isInThread,
   onEdit,
 }: MessageOverlaysProps): ReactNode {
@@ -32,11 +32,10 @@ export default function MessageOverlays({
       return (
         <MessageActionSheet
           message={overlay.message}
-          isReadOnly={channel.isArchived}
+          isReadOnly={isReadOnly}
           isInThread={isInThread}
           handlers={handlers}
           onEdit={() => onEdit(overlay.message)}
-          onShowReactions={() => setOverlay({ type: 'reactions', message: overlay.message })}
           onDelete={() => setOverlay({ type: 'delete', message: overlay.message })}
           onClose={handleClose}
         />

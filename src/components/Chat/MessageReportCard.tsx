@@ -11,6 +11,7 @@ import { formatTimestamp } from '../../utils/dates';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import Card from '../Common/Card';
+import { messageStyles } from './styles/messageStyles';
 
 interface MessageReportCardProps {
   report: MessageReportResponse;
@@ -25,7 +26,7 @@ export default function MessageReportCard({ report }: MessageReportCardProps): R
   return (
     <Card style={styles.card}>
       <View>
-        <View style={layout.spreadRow}>
+        <View style={[layout.spreadRow, messageStyles.wrappingRow]}>
           <AppText
             variant="bodyStrong"
             style={layout.shrink}

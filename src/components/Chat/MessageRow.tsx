@@ -25,6 +25,7 @@ interface MessageRowProps {
   hasHeader: boolean;
   isHighlighted: boolean;
   isInThread: boolean;
+  isReadOnly: boolean;
   handlers: MessageHandlers;
 }
 
@@ -33,6 +34,7 @@ function MessageRow({
   hasHeader,
   isHighlighted,
   isInThread,
+  isReadOnly,
   handlers,
 }: MessageRowProps): ReactNode {
   const isDeleted = message.deletedAt !== null;
@@ -91,7 +93,12 @@ function MessageRow({
         {mayContainTicketKey(message.body) && (
           <TicketKeyCards body={message.body} onLongPress={handleLongPress} />
         )}
-        {message.reactions.length > 0 && <ReactionBar message={message} handlers={handlers} />}
+        <ReactionBar
+          key={message.id}
+          message={message}
+          isReadOnly={isReadOnly}
+          handlers={handlers}
+        />
         {message.replyCount > 0 && !isInThread && (
           <ThreadLink message={message} onPress={() => handlers.openThread(message)} />
         )}

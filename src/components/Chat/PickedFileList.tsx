@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, layout, radius, spacing } from '../../config/theme';
+import { colors, layout, MAX_BAR_FONT_SCALE, radius, spacing } from '../../config/theme';
 import type { LocalFile } from '../../types/files';
 import { formatFileSize } from '../../utils/files';
 import AppText from '../Common/AppText';
@@ -25,10 +25,16 @@ export default function PickedFileList({ files, onRemove }: PickedFileListProps)
         <View key={file.uri} style={[layout.row, styles.file]}>
           <FileIcon fileName={file.name} />
           <View style={layout.shrink}>
-            <AppText variant="label" weight="medium" numberOfLines={1} ellipsizeMode="middle">
+            <AppText
+              variant="label"
+              weight="medium"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              ellipsizeMode="middle"
+            >
               {file.name}
             </AppText>
-            <AppText variant="caption" color="textMuted">
+            <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color="textMuted">
               {formatFileSize(file.sizeBytes)}
             </AppText>
           </View>

@@ -1,16 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  Pressable,
-  type PressableStateCallbackType,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, layout, radius, spacing } from '../../config/theme';
-import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
+import EmojiButton from '../Emojis/EmojiButton';
 
 const QUICK_EMOJIS = ['👍', '❤️', '🎉', '👀', '✅'];
 
@@ -23,32 +16,24 @@ export default function QuickReactions({ onSelect, onOpenPicker }: QuickReaction
   return (
     <View style={styles.row}>
       {QUICK_EMOJIS.map((emoji) => (
-        <Pressable
+        <EmojiButton
           key={emoji}
-          role="button"
-          aria-label={`React with ${emoji}`}
+          emoji={emoji}
+          label={`React with ${emoji}`}
           onPress={() => onSelect(emoji)}
-          style={getButtonStyle}
-        >
-          <AppText variant="title" allowFontScaling={false}>
-            {emoji}
-          </AppText>
-        </Pressable>
+          style={styles.button}
+        />
       ))}
       <Pressable
         role="button"
         aria-label="More emoji"
         onPress={onOpenPicker}
-        style={getButtonStyle}
+        style={({ pressed }) => [layout.center, styles.button, pressed && layout.pressed]}
       >
         <Icon name="emoticon-plus-outline" size={24} />
       </Pressable>
     </View>
   );
-}
-
-function getButtonStyle({ pressed }: PressableStateCallbackType): StyleProp<ViewStyle> {
-  return [layout.center, styles.button, pressed && layout.pressed];
 }
 
 const styles = StyleSheet.create({

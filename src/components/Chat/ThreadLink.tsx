@@ -7,6 +7,7 @@ import { formatTimestamp } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import AppText from '../Common/AppText';
 import AvatarGroup from '../Common/AvatarGroup';
+import { messageStyles } from './styles/messageStyles';
 
 interface ThreadLinkProps {
   message: MessageResponse;
@@ -20,7 +21,12 @@ export default function ThreadLink({ message, onPress }: ThreadLinkProps): React
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [layout.row, styles.link, pressed && layout.pressed]}
+      style={({ pressed }) => [
+        layout.row,
+        messageStyles.wrappingRow,
+        styles.link,
+        pressed && layout.pressed,
+      ]}
     >
       <AvatarGroup userIds={message.replyUserIds} fill="background" />
       <AppText variant="label" weight="semibold" color="accentText">
@@ -28,11 +34,13 @@ export default function ThreadLink({ message, onPress }: ThreadLinkProps): React
       </AppText>
       {message.lastReplyAt && (
         <AppText variant="caption" color="textMuted" numberOfLines={1} style={layout.shrink}>
-          {`Last: ${formatTimestamp(message.lastReplyAt)}`}
+          {`Last reply ${formatTimestamp(message.lastReplyAt)}`}
         </AppText>
       )}
     </Pressable>
   );
 }
 
-const styles = StyleSheet.create({ link: { minHeight: sizes.minTouchTarget } });
+const styles = StyleSheet.create({
+  link: { minHeight: sizes.minTouchTarget, alignContent: 'center' },
+});

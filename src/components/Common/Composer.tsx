@@ -1,11 +1,26 @@
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useRef } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type TextInputSelectionChangeEvent,
+  View,
+} from 'react-native';
 
 import EmojiPicker from './EmojiPicker';
 import FieldError from './FieldError';
 import IconButton from './IconButton';
-import { colors, layout, MAX_FONT_SCALE, radius, spacing, typography } from '../../config/theme';
+import {
+  colors,
+  layout,
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  typography,
+} from '../../config/theme';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
+import type { IconName } from '../../types/icons';
 import { formatCount } from '../../utils/text';
 
 const MAX_VISIBLE_LINE_COUNT = 5;
@@ -20,6 +35,7 @@ interface ComposerProps extends Pick<TextInputProps, 'onSelectionChange' | 'auto
   onChangeText: (text: string) => void;
   onSend: () => void;
   sendLabel?: string;
+  sendIcon?: IconName;
   /** Lets a message with attachments go without text. */
   allowsEmptyText?: boolean;
   leadingButton?: ReactNode;
@@ -32,15 +48,29 @@ export default function Composer({
   maxLength,
   onSend,
   sendLabel = 'Send',
+  sendIcon = 'send',
   allowsEmptyText,
   leadingButton,
   children,
+  onSelectionChange,
   ...inputProps
 }: ComposerProps): ReactNode {
   const { value, placeholder, onChangeText } = inputProps;
   const emojiPicker = useDisclosure();
   const excessLength = value.trim().length - maxLength;
   const canSend = (value.trim() !== '' || allowsEmptyText) && excessLength <= 0;
+  const caretIndex = useRef(Infinity);
+
+  function handleSelectionChange(event: TextInputSelectionChangeEvent): void {
+    caretIndex.current = event.nativeEvent.selection.end;
+    onSelectionChange?.(event);
+  }
+
+  function insertEmoji(emoji: string): void {
+    onChangeText(value.slice(0, caretIndex.current) + emoji + value.slice(caretIndex.current));
+    caretIndex.current += emoji.length;
+  }
+
   return (
     <View style={styles.composer}>
       {children}
@@ -57,6 +87,7 @@ export default function Composer({
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textMuted}
             selectionColor={colors.accent}
+            onSelectionChange={handleSelectionChange}
             style={styles.input}
             {...inputProps}
           />
@@ -68,18 +99,14 @@ export default function Composer({
           />
         </View>
         <IconButton
-          icon="send"
+          icon={sendIcon}
           label={sendLabel}
           color="accent"
           isDisabled={!canSend}
           onPress={onSend}
         />
       </View>
-      <EmojiPicker
-        isOpen={emojiPicker.isOpen}
-        onSelect={(emoji) => onChangeText(value + emoji)}
-        onClose={emojiPicker.close}
-      />
+      <EmojiPicker isOpen={emojiPicker.isOpen} onSelect={insertEmoji} onClose={emojiPicker.close} />
     </View>
   );
 }
@@ -105,6 +132,7 @@ const styles = StyleSheet.create({
   input: {
     ...typography.body,
     flex: 1,
+    minHeight: sizes.minTouchTarget,
     maxHeight: typography.body.lineHeight * MAX_VISIBLE_LINE_COUNT + 2 * INPUT_PADDING,
     paddingLeft: spacing.md,
     paddingTop: INPUT_PADDING,

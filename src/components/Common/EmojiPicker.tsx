@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import EmojiKeyboardModal from 'rn-emoji-keyboard';
 
-import { emojiPickerTheme } from '../../config/libraryThemes';
+import BottomSheet from './BottomSheet';
+import EmojiBrowser from '../Emojis/EmojiBrowser';
 
 interface EmojiPickerProps {
   isOpen: boolean;
@@ -10,18 +10,14 @@ interface EmojiPickerProps {
 }
 
 export default function EmojiPicker({ isOpen, onSelect, onClose }: EmojiPickerProps): ReactNode {
-  if (!isOpen) {
-    return null;
+  function handleSelect(emoji: string): void {
+    onClose();
+    onSelect(emoji);
   }
+
   return (
-    <EmojiKeyboardModal
-      open
-      enableSearchBar
-      categoryPosition="top"
-      defaultHeight="55%"
-      theme={emojiPickerTheme}
-      onEmojiSelected={({ emoji }) => onSelect(emoji)}
-      onClose={onClose}
-    />
+    <BottomSheet isOpen={isOpen} onClose={onClose}>
+      <EmojiBrowser onSelect={handleSelect} />
+    </BottomSheet>
   );
 }

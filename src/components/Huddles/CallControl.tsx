@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, layout, radius, spacing } from '../../config/theme';
+import { colors, layout, radius, spacing, MAX_BAR_FONT_SCALE } from '../../config/theme';
 import type { IconName } from '../../types/icons';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
@@ -41,7 +41,13 @@ export default function CallControl({
       >
         <Icon name={icon} size={26} color={isDisabled ? 'chartMuted' : iconColor} />
       </View>
-      <AppText variant="caption" weight="medium" color="textSecondary" align="center">
+      <AppText
+        variant="caption"
+        weight="medium"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Pressable>
@@ -49,6 +55,6 @@ export default function CallControl({
 }
 
 const styles = StyleSheet.create({
-  control: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  control: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
   button: { width: 64, height: 56, borderRadius: radius.xl },
 });

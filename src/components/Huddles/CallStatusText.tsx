@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { MAX_BAR_FONT_SCALE } from '../../config/theme';
 import { useElapsedSeconds } from '../../hooks/Huddles/useElapsedSeconds';
 import { useLiveHuddle } from '../../hooks/Huddles/useLiveHuddles';
 import { useHuddleStore } from '../../stores/huddleStore';
 import { formatCallClock } from '../../utils/huddleTime';
 import { formatCount } from '../../utils/text';
 import AppText from '../Common/AppText';
+
+const TEXT_PROPS = { variant: 'caption', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 export default function CallStatusText(): ReactNode {
   const { status, channelId, isSignallingConnected, media } = useHuddleStore();
@@ -14,7 +17,7 @@ export default function CallStatusText(): ReactNode {
   if (status !== 'joined') {
     return (
       status === 'connecting' && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText {...TEXT_PROPS} color="textSecondary">
           Connecting…
         </AppText>
       )
@@ -22,16 +25,16 @@ export default function CallStatusText(): ReactNode {
   }
   if (!isSignallingConnected) {
     return (
-      <AppText variant="caption" color="warning">
+      <AppText {...TEXT_PROPS} color="warning">
         Reconnecting…
       </AppText>
     );
   }
   const otherCount = media.otherParticipants.length;
   return (
-    <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+    <AppText {...TEXT_PROPS} color="textSecondary" numberOfLines={1}>
       <AppText
-        variant="caption"
+        {...TEXT_PROPS}
         color="success"
         isTabular
       >{`Live ${formatCallClock(elapsedSeconds)}`}</AppText>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import CallStatusText from './CallStatusText';
-import { colors, layout, spacing } from '../../config/theme';
+import { colors, layout, spacing, MAX_BAR_FONT_SCALE } from '../../config/theme';
 import { useHuddleController } from '../../hooks/Huddles/useHuddleController';
 import { useHuddleTitle } from '../../hooks/Huddles/useHuddleTitle';
 import { useHuddleStore } from '../../stores/huddleStore';
@@ -34,7 +34,12 @@ export default function HuddleBar(): ReactNode {
       >
         <Icon name="waveform" color="success" />
         <View style={layout.fill}>
-          <AppText variant="label" weight="semibold" numberOfLines={1}>
+          <AppText
+            variant="label"
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </AppText>
           <CallStatusText />

@@ -26,7 +26,7 @@ export default function LiveHuddleRow({ channel, huddle }: LiveHuddleRowProps): 
   const getChannelLabel = useGetChannelLabel();
   const joinHuddle = useJoinHuddle();
   const elapsedSeconds = useElapsedSeconds(huddle.startedAt);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const actionLabel = useIsInHuddle(channel.id) ? 'Open' : 'Join';
   const title = channel.name || getChannelLabel(channel);
 
@@ -41,7 +41,7 @@ export default function LiveHuddleRow({ channel, huddle }: LiveHuddleRowProps): 
           {joinDetails('Live huddle', formatCallDuration(elapsedSeconds))}
         </AppText>
       </View>
-      {width >= MIN_WIDTH_FOR_AVATARS && (
+      {width / fontScale >= MIN_WIDTH_FOR_AVATARS && (
         <AvatarGroup userIds={huddle.participants.map(({ userId }) => userId)} fill="surface" />
       )}
       <Button

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import ParticipantTile from './ParticipantTile';
 import { spacing } from '../../config/theme';
@@ -7,8 +7,12 @@ import { useCurrentUser } from '../../hooks/Common/useSession';
 import type { MediaParticipant } from '../../services/huddles/mediaTransport';
 import { useHuddleStore } from '../../stores/huddleStore';
 
+// The window height that a row of tiles needs for full-size avatars, header and controls included.
+const MIN_HEIGHT_PER_ROW = 300;
+
 export default function ParticipantGrid(): ReactNode {
   const user = useCurrentUser();
+  const { height } = useWindowDimensions();
   const { status, isMuted, cameraFacing, media } = useHuddleStore();
   const ownParticipant: MediaParticipant = {
     id: user.id,
@@ -35,6 +39,7 @@ export default function ParticipantGrid(): ReactNode {
               key={participant.id}
               participant={participant}
               label={participant === ownParticipant ? 'You' : participant.displayName}
+              isCompact={height / rows.length < MIN_HEIGHT_PER_ROW}
               isMirrored={participant === ownParticipant && cameraFacing === 'user'}
             />
           ))}

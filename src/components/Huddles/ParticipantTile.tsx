@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, layout, radius, spacing } from '../../config/theme';
+import { colors, layout, radius, spacing, MAX_BAR_FONT_SCALE } from '../../config/theme';
 import { useMember } from '../../hooks/Common/useMembers';
 import { useServices } from '../../hooks/Common/useServices';
 import type { MediaParticipant, PeerStatus } from '../../services/huddles/mediaTransport';
@@ -20,12 +20,14 @@ interface ParticipantTileProps {
   participant: MediaParticipant;
   label: string;
   isMirrored: boolean;
+  isCompact: boolean;
 }
 
 export default function ParticipantTile({
   participant,
   label,
   isMirrored,
+  isCompact,
 }: ParticipantTileProps): ReactNode {
   const { VideoView } = useServices().mediaTransport;
   const { userId, displayName, status, isMuted, isCameraOn } = participant;
@@ -52,16 +54,26 @@ export default function ParticipantTile({
         <VideoView stream={videoStream} isMirrored={isMirrored} />
       ) : (
         <View style={[styles.ring, isSpeaking && styles.speakingRing]}>
-          <Avatar id={userId} name={displayName} imageUrl={avatarUrl} size={80} />
+          <Avatar id={userId} name={displayName} imageUrl={avatarUrl} size={isCompact ? 48 : 80} />
         </View>
       )}
       {statusLabel && (
-        <AppText variant="caption" color={status === 'failed' ? 'danger' : 'textMuted'}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color={status === 'failed' ? 'danger' : 'textMuted'}
+        >
           {statusLabel}
         </AppText>
       )}
       <View style={[layout.spreadRow, styles.footer, videoStream && styles.videoFooter]}>
-        <AppText variant="label" weight="semibold" numberOfLines={1} style={layout.shrink}>
+        <AppText
+          variant="label"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={layout.shrink}
+        >
           {label}
         </AppText>
         {isSpeaking ? (
@@ -82,8 +94,8 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     overflow: 'hidden',
-    minHeight: 156,
-    paddingBottom: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxl,
     borderWidth: 2,
     borderColor: colors.surfaceLow,
     borderRadius: radius.xl,

@@ -9,7 +9,7 @@ import ListRow from '../Common/ListRow';
 import RowGroup from '../Common/RowGroup';
 import DeleteWorkspaceRow from '../Workspaces/DeleteWorkspaceRow';
 
-/** Says why the last admin cannot go, and offers the two ways out. */
+/** Says why the last admin cannot leave, and offers the two actions that allow it. */
 export default function LastAdminNotice(): ReactNode {
   const navigation = useAppNavigation();
   const { name } = useWorkspace();
@@ -27,7 +27,7 @@ export default function LastAdminNotice(): ReactNode {
           title="Make someone an admin"
           icon="account-arrow-up-outline"
           hasChevron
-          onPress={() => navigation.navigate('Members')}
+          onPress={() => navigation.navigate('Members', undefined, { pop: true })}
         />
         <DeleteWorkspaceRow />
       </RowGroup>

@@ -2,6 +2,7 @@ import { isPast } from 'date-fns';
 import type { ReactNode } from 'react';
 
 import type { InviteResponse } from '../../api/generated';
+import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useResendInvite, useRevokeInvite } from '../../hooks/Members/useInvites';
 import { useInviteSharing } from '../../hooks/Members/useInviteSharing';
@@ -18,6 +19,7 @@ interface PendingInviteRowProps {
 }
 
 export default function PendingInviteRow({ invite }: PendingInviteRowProps): ReactNode {
+  const navigation = useAppNavigation();
   const sheet = useDisclosure();
   const { copyCode, shareLink } = useInviteSharing(invite);
   const resendInvite = useResendInvite();
@@ -46,6 +48,15 @@ export default function PendingInviteRow({ invite }: PendingInviteRowProps): Rea
             onPress: copyCode,
           },
           !isExpired && { label: 'Share link', icon: 'export-variant', onPress: shareLink },
+          {
+            label: 'Change roles',
+            icon: 'account-edit-outline',
+            onPress: () =>
+              navigation.navigate('InviteMembers', {
+                email: invite.email,
+                dashboardRoles: invite.dashboardRoles,
+              }),
+          },
           {
             label: 'Resend invite',
             icon: 'email-sync-outline',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NotificationResponse } from '../../api/generated';
 import { colors, layout, radius, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { formatTimestamp } from '../../utils/dates';
 import { NOTIFICATION_KINDS } from '../../utils/notificationKinds';
 import AppText from '../Common/AppText';
@@ -20,6 +21,12 @@ export default function NotificationRow({
 }: NotificationRowProps): ReactNode {
   const { icon, color } = NOTIFICATION_KINDS[notification.kind];
   const isUnread = notification.readAt === null;
+  const isLargeText = useIsLargeText();
+  const timestamp = (
+    <AppText variant="caption" color="textMuted">
+      {formatTimestamp(notification.createdAt)}
+    </AppText>
+  );
   return (
     <PressableRow
       aria-valuetext={isUnread ? 'Unread' : undefined}
@@ -39,14 +46,19 @@ export default function NotificationRow({
         >
           {notification.title}
         </AppText>
-        <AppText variant="label" color={isUnread ? 'textSecondary' : 'textMuted'} numberOfLines={2}>
-          {notification.body}
-        </AppText>
+        {notification.body !== '' && (
+          <AppText
+            variant="label"
+            color={isUnread ? 'textSecondary' : 'textMuted'}
+            numberOfLines={2}
+          >
+            {notification.body}
+          </AppText>
+        )}
+        {isLargeText && timestamp}
       </View>
       <View style={[layout.stack, styles.status]}>
-        <AppText variant="caption" color="textMuted">
-          {formatTimestamp(notification.createdAt)}
-        </AppText>
+        {!isLargeText && timestamp}
         {isUnread && <View style={styles.unreadDot} />}
       </View>
     </PressableRow>

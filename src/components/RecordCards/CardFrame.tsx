@@ -55,7 +55,7 @@ export default function CardFrame<Data>({
 
   return (
     <Pressable
-      role={isClosed ? undefined : 'button'}
+      role={isClosed ? 'note' : 'button'}
       delayLongPress={motion.longPressDelay}
       onPress={isClosed ? undefined : () => openRecord({ recordType, recordId })}
       onLongPress={onLongPress}

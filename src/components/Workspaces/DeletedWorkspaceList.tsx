@@ -21,7 +21,7 @@ export default function DeletedWorkspaceList(): ReactNode {
         <ListRow
           key={id}
           title={name}
-          subtitle={`Erased on ${formatShortDate(purgeAt)}`}
+          subtitle={`Kept until ${formatShortDate(purgeAt)}`}
           trailing={
             <Button
               label="Restore"

@@ -25,8 +25,8 @@ export function useChangeEmailForm(
   });
 }
 
-export function useSendVerificationCode(): ApiMutation {
-  return useApiMutation({ mutationFn: () => sendVerificationCode(), successMessage: 'Code sent' });
+export function useSendVerificationCode(successMessage?: string): ApiMutation {
+  return useApiMutation({ mutationFn: () => sendVerificationCode(), successMessage });
 }
 
 export function useVerifyEmailForm(onSaved: () => void): SchemaForm<typeof verifyEmailBody> {

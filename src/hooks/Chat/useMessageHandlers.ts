@@ -35,6 +35,7 @@ export function useMessageHandlers(): MessageInteraction {
       },
       openEmojiPicker: (message) => setOverlay({ type: 'emoji', message }),
       openImage: (file) => setOverlay({ type: 'image', file }),
+      openReactionList: (message) => setOverlay({ type: 'reactions', message }),
       openThread(message) {
         // The thread then shows its first message without waiting for a request.
         queryClient.setQueryData(getMessageKey(message.channelId, message.id), message, {

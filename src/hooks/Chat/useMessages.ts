@@ -56,6 +56,7 @@ export function useMessageRows(
         userId,
         lastReadNumber,
         anchorNumber,
+        isChannelStart: !threadId && !hasOlder,
         threadRoot: hasOlder ? undefined : threadRoot,
       }),
     [

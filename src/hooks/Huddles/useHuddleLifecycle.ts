@@ -28,10 +28,9 @@ export function useHuddleLifecycle(): HuddleController {
   useEffect(() => {
     const stopController = controller.start();
     return () => {
-      if (selectActiveChannelId(useHuddleStore.getState())) {
-        showToast('info', 'You’re no longer in the huddle.', {
-          detail: describeClosure(workspaceId),
-        });
+      // A removal or a sign-out has its own notice, which this one must not replace.
+      if (selectActiveChannelId(useHuddleStore.getState()) && hasWorkspaceAccess(workspaceId)) {
+        showToast('info', 'You left the huddle.');
       }
       stopController();
     };
@@ -46,12 +45,6 @@ export function useHuddleLifecycle(): HuddleController {
   return controller;
 }
 
-function describeClosure(workspaceId: string): string | undefined {
-  const { user, workspaces } = useSessionStore.getState();
-  if (!user) {
-    return 'You’ve been signed out.';
-  }
-  return workspaces?.some(({ id }) => id === workspaceId)
-    ? undefined
-    : 'You no longer have access to its workspace.';
+function hasWorkspaceAccess(workspaceId: string): boolean {
+  return useSessionStore.getState().workspaces?.some(({ id }) => id === workspaceId) ?? false;
 }

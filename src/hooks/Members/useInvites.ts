@@ -43,11 +43,15 @@ export function usePendingInvites(): UseQueryResult<InviteResponse[]> {
 }
 
 export function useInviteForm(
+  pendingInvite: Pick<InviteResponse, 'email' | 'dashboardRoles'> | undefined,
   onSent: (invites: InviteResponse[]) => void,
 ): SchemaForm<typeof inviteSchema> {
   return useApiForm({
     schema: inviteSchema,
-    defaultValues: { emails: '', dashboardRoles: [] },
+    defaultValues: {
+      emails: pendingInvite?.email ?? '',
+      dashboardRoles: pendingInvite?.dashboardRoles ?? [],
+    },
     mutationFn: createInviteBatch,
     changes: ['invite.changed'],
     onSaved: ({ items }) => onSent(items),

@@ -1,5 +1,6 @@
 import { type MemberResponse, updateMember } from '../../api/generated';
 import { updateMemberBody } from '../../api/generated/requestSchemas';
+import { pickChangedFields } from '../../utils/changedFields';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { useActiveMembers } from '../Common/useMembers';
 import { useWorkspace } from '../Common/useSession';
@@ -18,7 +19,8 @@ export function useMemberRightsForm(
   return useApiForm({
     schema: rightsSchema,
     defaultValues: { isAdmin, dashboardRoles },
-    mutationFn: (values) => updateMember(userId, values),
+    mutationFn: (values) =>
+      updateMember(userId, pickChangedFields(values, { isAdmin, dashboardRoles })),
     changes: ['member.changed'],
     successMessage: 'Roles saved',
     onSaved,

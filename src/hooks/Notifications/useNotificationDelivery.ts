@@ -49,16 +49,22 @@ export function useNotificationToasts(): void {
   }, [eventStream, navigation, openNotification]);
 }
 
-/** Opens the record of a tapped push notification, once its workspace is the open one. */
+/** Opens what a tapped push or digest link names, once its workspace is the open one. */
 export function useTappedNotification(): void {
+  const navigation = useAppNavigation();
   const workspaceId = useWorkspace().id;
-  const payload = useLaunchStore((state) => state.notification);
+  const target = useLaunchStore((state) => state.notification);
   const openNotification = useOpenNotification();
   const showError = useShowError();
   useEffect(() => {
-    if (payload?.workspaceId === workspaceId) {
-      useLaunchStore.setState({ notification: null });
-      getNotification(payload.notificationId).then(openNotification, showError);
+    if (target?.workspaceId !== workspaceId) {
+      return;
     }
-  }, [openNotification, payload, showError, workspaceId]);
+    useLaunchStore.setState({ notification: null });
+    if (target.notificationId) {
+      getNotification(target.notificationId).then(openNotification, showError);
+    } else {
+      navigation.navigate('Inbox');
+    }
+  }, [navigation, openNotification, target, showError, workspaceId]);
 }

@@ -1,9 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getAccount, listWorkspaces } from '../../api/generated';
+import { getAccount, listWorkspaces, type WorkspaceResponse } from '../../api/generated';
 import { fetchAllPages } from '../../api/pagination';
-import { setWorkspaces, updateUser } from '../../stores/sessionStore';
+import { setWorkspaces, updateUser, useSessionStore } from '../../stores/sessionStore';
+import { handleAccessLoss } from '../../sync/accessLoss';
 
 /** Keeps the user and the workspace list in the session store current. */
 export function useAccountRefresh(): UseQueryResult<unknown> {
@@ -18,6 +19,15 @@ export function useAccountRefresh(): UseQueryResult<unknown> {
   });
   const [user, workspaces] = query.data ?? [];
   useEffect(() => user && updateUser(user), [user]);
-  useEffect(() => workspaces && setWorkspaces(workspaces), [workspaces]);
+  useEffect(() => workspaces && applyWorkspaceList(workspaces), [workspaces]);
   return query;
+}
+
+/** The list can report a removal before the socket does, and must give the same notice. */
+function applyWorkspaceList(workspaces: WorkspaceResponse[]): void {
+  const session = useSessionStore.getState();
+  if (!workspaces.some(({ id }) => id === session.workspaceId)) {
+    handleAccessLoss('workspace_not_found', session);
+  }
+  setWorkspaces(workspaces);
 }

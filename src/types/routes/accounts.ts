@@ -1,4 +1,4 @@
-import type { MemberResponse } from '../../api/generated';
+import type { InviteResponse, MemberResponse } from '../../api/generated';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -24,7 +24,8 @@ export type AccountRoutes = {
 
 export type SettingsRoutes = {
   Members: undefined;
-  InviteMembers: undefined;
+  /** With parameters, it sends a pending invite again with other roles. */
+  InviteMembers: Pick<InviteResponse, 'email' | 'dashboardRoles'> | undefined;
   EditMember: { member: MemberResponse };
   RemoveMember: { member: MemberResponse };
   WorkspaceSettings: undefined;

@@ -1,3 +1,5 @@
+import type { MessageResponse } from '../../api/generated';
+
 export type ChatRoutes = {
   Channel: { channelId: string; messageId?: string };
   Thread: { channelId: string; threadId: string };
@@ -6,7 +8,7 @@ export type ChatRoutes = {
   ChannelDetails: { channelId: string };
   ChannelMembers: { channelId: string };
   ChannelFiles: { channelId: string };
-  ReportMessage: { messageId: string };
+  ReportMessage: { message: MessageResponse };
   MessageReports: undefined;
   Huddle: undefined;
 };

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import ProviderRow from '../../components/Account/ProviderRow';
 import VerifyEmailBanner from '../../components/Account/VerifyEmailBanner';
 import SignOutDialog from '../../components/Auth/SignOutDialog';
+import Avatar from '../../components/Common/Avatar';
 import ConfirmDialog from '../../components/Common/ConfirmDialog';
 import DetailSkeleton from '../../components/Common/DetailSkeleton';
 import ListRow from '../../components/Common/ListRow';
@@ -29,6 +30,22 @@ export default function AccountScreen({ navigation }: ScreenProps<'Account'>): R
       <QueryBoundary query={methodsQuery} skeleton={<DetailSkeleton />}>
         {({ hasPassword, linkedProviders }) => (
           <ScrollContent>
+            <RowGroup>
+              <ListRow
+                title={user.displayName}
+                subtitle="Change name or photo"
+                leading={
+                  <Avatar
+                    id={user.id}
+                    name={user.displayName}
+                    imageUrl={user.avatarUrl}
+                    size={40}
+                  />
+                }
+                hasChevron
+                onPress={() => navigation.navigate('Profile')}
+              />
+            </RowGroup>
             <VerifyEmailBanner />
             <RowGroup title="Sign-in">
               <ListRow

@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../types/routes';
 export default function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): ReactNode {
   const { email } = useCurrentUser();
   const form = useVerifyEmailForm(navigation.goBack);
-  const sendCode = useSendVerificationCode();
+  const sendCode = useSendVerificationCode('New code sent');
   return (
     <FormScreen title="Verify your email" form={form} submitLabel="Verify email">
       <AppText color="textSecondary">Enter the code that we sent to {email}.</AppText>

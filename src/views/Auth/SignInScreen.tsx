@@ -8,16 +8,22 @@ import FormTextField from '../../components/Common/FormTextField';
 import { getNextFieldProps, inputPresets } from '../../config/inputs';
 import { useSignInForm } from '../../hooks/Auth/useAuthForms';
 import { useConfiguredProviders, useProviderSignIn } from '../../hooks/Auth/useProviders';
+import { useLaunchStore } from '../../stores/launchStore';
 import type { ScreenProps } from '../../types/routes';
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const form = useSignInForm();
+  const hasInvite = useLaunchStore(({ inviteCode }) => inviteCode !== null);
   const providers = useConfiguredProviders();
   const providerSignIn = useProviderSignIn();
   return (
     <AuthLayout
       title="Crewlane"
-      subtitle="Chat, projects and sales in one place"
+      subtitle={
+        hasInvite
+          ? 'Sign in or create an account to join your team'
+          : 'Chat, projects and sales in one place'
+      }
       footerPrompt="New to Crewlane?"
       footerAction={{ label: 'Create account', onPress: () => navigation.navigate('SignUp') }}
     >

@@ -17,13 +17,14 @@ import { useChannels } from '../../hooks/Chat/useChannels';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useOutboxEntries } from '../../hooks/Common/useOutbox';
-import { useHasPermission } from '../../hooks/Common/useSession';
+import { useHasPermission, useWorkspace } from '../../hooks/Common/useSession';
 import { useLiveHuddles } from '../../hooks/Huddles/useLiveHuddles';
 import { buildChannelRows, type ChannelListRow } from '../../utils/channels';
 
 export default function ChannelListScreen(): ReactNode {
   const navigation = useAppNavigation();
   const isAdmin = useHasPermission('administer_workspace');
+  const isAlone = useWorkspace().memberCount === 1;
   const channels = useChannels();
   const huddles = useLiveHuddles();
   const pendingMessages = useOutboxEntries(['message.create']);
@@ -41,7 +42,11 @@ export default function ChannelListScreen(): ReactNode {
       title="Start the conversation"
       message="Give each team or topic a channel for its messages, files and huddles."
       action={{ label: 'Create channel', icon: 'plus', onPress: openChannelForm }}
-      secondaryAction={{ label: 'Send a direct message', onPress: openNewConversation }}
+      secondaryAction={
+        isAlone
+          ? { label: 'Invite teammates', onPress: () => navigation.navigate('InviteMembers') }
+          : { label: 'Send a direct message', onPress: openNewConversation }
+      }
     />
   ) : (
     <EmptyState

@@ -12,7 +12,7 @@ import CallEndedState from '../../components/Huddles/CallEndedState';
 import CallStatusText from '../../components/Huddles/CallStatusText';
 import ParticipantGrid from '../../components/Huddles/ParticipantGrid';
 import PermissionNotice from '../../components/Huddles/PermissionNotice';
-import { layout } from '../../config/theme';
+import { layout, MAX_BAR_FONT_SCALE } from '../../config/theme';
 import { useHuddleController } from '../../hooks/Huddles/useHuddleController';
 import { useHuddleTitle } from '../../hooks/Huddles/useHuddleTitle';
 import { markHuddleScreenOpen, useHuddleStore } from '../../stores/huddleStore';
@@ -55,7 +55,12 @@ export default function HuddleScreen({ navigation }: ScreenProps<'Huddle'>): Rea
           onPress={navigation.goBack}
         />
         <View style={layout.fill}>
-          <AppText role="heading" variant="headline" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="headline"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </AppText>
           <CallStatusText />

@@ -19,9 +19,10 @@ import { formatCount } from '../../utils/text';
 
 export default function InviteMembersScreen({
   navigation,
+  route,
 }: ScreenProps<'InviteMembers'>): ReactNode {
   const [sentInvites, setSentInvites] = useState<InviteResponse[] | null>(null);
-  const form = useInviteForm(setSentInvites);
+  const form = useInviteForm(route.params, setSentInvites);
   if (sentInvites) {
     return (
       <Screen

@@ -1,24 +1,49 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import type { MemberResponse } from '../../api/generated';
 import IconButton from '../../components/Common/IconButton';
-import ListRow from '../../components/Common/ListRow';
-import MemberAvatar from '../../components/Common/MemberAvatar';
 import QueryList from '../../components/Common/QueryList';
 import Screen from '../../components/Common/Screen';
 import SectionHeader from '../../components/Common/SectionHeader';
 import StackHeader from '../../components/Common/StackHeader';
+import MemberRow from '../../components/Members/MemberRow';
 import PendingInviteRow from '../../components/Members/PendingInviteRow';
+import { useOpenDirectConversation } from '../../hooks/Chat/useChannelForms';
 import { useActiveMembers } from '../../hooks/Common/useMembers';
 import { useCurrentUser, useWorkspace } from '../../hooks/Common/useSession';
 import { usePendingInvites } from '../../hooks/Members/useInvites';
 import type { ScreenProps } from '../../types/routes';
-import { formatRoles } from '../../utils/roles';
 
 export default function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode {
   const currentUserId = useCurrentUser().id;
   const { name, isAdmin } = useWorkspace();
   const membersQuery = useActiveMembers();
   const invites = usePendingInvites().data ?? [];
+  const openConversation = useOpenDirectConversation();
+
+  function renderMember(member: MemberResponse): ReactElement {
+    if (isAdmin) {
+      return (
+        <MemberRow
+          member={member}
+          hasChevron
+          onPress={() => navigation.navigate('EditMember', { member })}
+        />
+      );
+    }
+    const messageButton = (
+      <IconButton
+        icon="message-outline"
+        label={`Message ${member.displayName}`}
+        size={20}
+        onPress={() => openConversation.mutate([member.userId])}
+      />
+    );
+    return (
+      <MemberRow member={member} trailing={member.userId !== currentUserId && messageButton} />
+    );
+  }
+
   return (
     <Screen
       header={
@@ -48,16 +73,7 @@ export default function MembersScreen({ navigation }: ScreenProps<'Members'>): R
             <SectionHeader title="Members" detail={membersQuery.data?.length} />
           </>
         }
-        renderItem={({ item: member }) => (
-          <ListRow
-            title={member.displayName}
-            subtitle={formatRoles(member)}
-            value={member.userId === currentUserId ? 'You' : undefined}
-            leading={<MemberAvatar userId={member.userId} size={40} />}
-            hasChevron={isAdmin}
-            onPress={isAdmin ? () => navigation.navigate('EditMember', { member }) : undefined}
-          />
-        )}
+        renderItem={({ item }) => renderMember(item)}
       />
     </Screen>
   );

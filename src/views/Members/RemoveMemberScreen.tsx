@@ -37,6 +37,7 @@ export default function RemoveMemberScreen({
   const [successorId, setSuccessorId] = useState<string | null>(null);
 
   function renderOpenWork(openWork: OpenWork): ReactNode {
+    const workRows = WORK_ROWS.filter(({ field }) => openWork[field] > 0);
     const hasSalesWork = openWork.leadCount + openWork.dealCount > 0;
     const candidates = members.filter(
       ({ userId, permissions }) =>
@@ -48,7 +49,8 @@ export default function RemoveMemberScreen({
           {firstName} loses access at once. Their messages and finished work stay.
         </AppText>
         <RowGroup title="Open work">
-          {WORK_ROWS.map(({ field, ...rowProps }) => (
+          {workRows.length === 0 && <ListRow icon="check" title="Nothing to hand over" />}
+          {workRows.map(({ field, ...rowProps }) => (
             <ListRow
               key={field}
               {...rowProps}
@@ -57,7 +59,7 @@ export default function RemoveMemberScreen({
             />
           ))}
         </RowGroup>
-        {WORK_ROWS.some(({ field }) => openWork[field] > 0) && (
+        {workRows.length > 0 && (
           <SelectField
             label="Hand over to"
             hint={hasSalesWork ? 'Leads and deals need someone with the Sales role.' : undefined}

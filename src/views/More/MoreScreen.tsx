@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import VerifyEmailBanner from '../../components/Account/VerifyEmailBanner';
 import AppText from '../../components/Common/AppText';
 import Button from '../../components/Common/Button';
+import IconButton from '../../components/Common/IconButton';
 import IconTile from '../../components/Common/IconTile';
 import ListRow from '../../components/Common/ListRow';
 import RowGroup from '../../components/Common/RowGroup';
@@ -16,11 +17,12 @@ import BillingProfileMenuRow from '../../components/Sales/BillingProfileMenuRow'
 import WorkspaceCard from '../../components/Workspaces/WorkspaceCard';
 import { environment } from '../../config/environment';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { useCurrentUser, useWorkspace } from '../../hooks/Common/useSession';
 import { usePendingInvites } from '../../hooks/Members/useInvites';
 import { closeWorkspace } from '../../stores/sessionStore';
 import { sortDashboardRoles } from '../../utils/figures';
-import { ROLE_LABELS } from '../../utils/roles';
+import { summarizeRoles } from '../../utils/roles';
 
 const { appVersion, privacyUrl, supportUrl } = environment;
 
@@ -28,17 +30,27 @@ export default function MoreScreen(): ReactNode {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
   const workspace = useWorkspace();
+  const isLargeText = useIsLargeText();
   const inviteCount = usePendingInvites().data?.length;
   return (
     <Screen header={<TabHeader title="More" />}>
       <ScrollContent>
         <WorkspaceCard workspace={workspace}>
-          <Button
-            label="Switch"
-            accessibilityLabel="Switch workspace"
-            variant="text"
-            onPress={closeWorkspace}
-          />
+          {isLargeText ? (
+            <IconButton
+              icon="swap-horizontal"
+              label="Switch workspace"
+              color="accentText"
+              onPress={closeWorkspace}
+            />
+          ) : (
+            <Button
+              label="Switch"
+              accessibilityLabel="Switch workspace"
+              variant="text"
+              onPress={closeWorkspace}
+            />
+          )}
         </WorkspaceCard>
         <VerifyEmailBanner />
         <RowGroup title="Tools">
@@ -47,9 +59,7 @@ export default function MoreScreen(): ReactNode {
           <ListRow
             title="Dashboard"
             subtitle={
-              sortDashboardRoles(workspace.dashboardRoles)
-                .map((role) => ROLE_LABELS[role])
-                .join(', ') || 'Needs a role'
+              summarizeRoles(sortDashboardRoles(workspace.dashboardRoles)) || 'Needs a role'
             }
             leading={<IconTile icon="chart-box-outline" fill="background" />}
             hasChevron

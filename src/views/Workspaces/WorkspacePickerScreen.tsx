@@ -17,8 +17,9 @@ import WorkspaceUnreadBadge from '../../components/Notifications/WorkspaceUnread
 import DeletedWorkspaceList from '../../components/Workspaces/DeletedWorkspaceList';
 import InviteCodeForm from '../../components/Workspaces/InviteCodeForm';
 import WorkspaceCard from '../../components/Workspaces/WorkspaceCard';
-import { layout } from '../../config/theme';
+import { layout, MAX_BAR_FONT_SCALE } from '../../config/theme';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { useCurrentUser } from '../../hooks/Common/useSession';
 import { useAccountRefresh } from '../../hooks/Workspaces/useAccountRefresh';
 import { openWorkspace, useSessionStore } from '../../stores/sessionStore';
@@ -30,13 +31,18 @@ export default function WorkspacePickerScreen({
   const user = useCurrentUser();
   const { error, refetch } = useAccountRefresh();
   const storedWorkspaces = useSessionStore((state) => state.workspaces);
+  const isLargeText = useIsLargeText();
   const signOutDialog = useDisclosure();
   return (
     <Screen
       header={
         <SafeAreaView edges={['top']} style={[layout.row, styles.header]}>
           <Logo size={24} />
-          <AppText variant="headline" style={layout.fill}>
+          <AppText
+            variant="headline"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={layout.fill}
+          >
             Crewlane
           </AppText>
           <IconButton
@@ -47,14 +53,14 @@ export default function WorkspacePickerScreen({
           <Button label="Sign out" variant="text" onPress={signOutDialog.open} />
         </SafeAreaView>
       }
-      footer={<InviteCodeForm />}
+      footer={!isLargeText && <InviteCodeForm />}
       footerFill="surface"
     >
       <QueryBoundary query={{ data: storedWorkspaces ?? undefined, error, refetch }}>
         {(workspaces) => (
           <ScrollContent onRefresh={refetch}>
             <View style={styles.titles}>
-              <AppText role="heading" variant="display">
+              <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {workspaces.length > 0 ? 'Choose a workspace' : 'Set up your team'}
               </AppText>
               <AppText color="textSecondary">Signed in as {user.email ?? user.displayName}</AppText>
@@ -88,6 +94,7 @@ export default function WorkspacePickerScreen({
                 </View>
               </Card>
             </View>
+            {isLargeText && <InviteCodeForm isInline />}
             <DeletedWorkspaceList />
           </ScrollContent>
         )}

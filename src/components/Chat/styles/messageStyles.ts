@@ -14,5 +14,6 @@ export const messageStyles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
   cardRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });
