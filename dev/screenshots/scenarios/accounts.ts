@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import type { InviteResponse } from '../../../src/api/generated';
+import { dismissSheet } from '../chatActions';
 import { DEMO_PASSWORD, type Phone, type Scenarios } from '../Phone';
 
 const LONG_WORKSPACE_NAME = 'Northern Architectural Lighting and Fixtures International';
@@ -80,11 +83,16 @@ export const scenarios: Scenarios = {
     await phone.captureScreen('members');
     await phone.pressControl('ines@');
     await phone.captureScreen('members-invite-actions');
-    await phone.page.mouse.click(100, 100);
+    await dismissSheet(phone);
     await phone.pressControl('Elena Sato');
     await phone.captureScreen('member-roles');
     await phone.pressControl('Remove from workspace');
     await phone.captureScreen('member-removal');
+    await phone.captureLoadStates('member-removal', /open-work/, async () => {
+      await openSetting(phone, 'Members and roles');
+      await phone.pressControl('Elena Sato');
+      await phone.pressControl('Remove from workspace');
+    });
   },
 
   async invite(phone) {
@@ -120,6 +128,15 @@ export const scenarios: Scenarios = {
     await phone.captureScreen('account-deletion-blocked');
     await phone.pressControl('Back');
     await captureForms(phone, { Verify: 'account-verification' });
+    await phone.captureLoadStates('account-deletion', /deletion-blockers/, async () => {
+      await openSetting(phone, 'Account');
+      await phone.pressControl('Delete account');
+    });
+    await phone.openApp();
+    await openSetting(phone, 'Switch workspace');
+    await phone.captureScreen('picker-long-names');
+    await phone.pressControl('Sign out');
+    await phone.captureScreen('sign-out');
   },
 
   async workspace(phone) {
@@ -127,6 +144,7 @@ export const scenarios: Scenarios = {
     await openSetting(phone, 'Workspace');
     await phone.waitForText('only admin');
     await phone.captureScreen('workspace');
+    await captureForms(phone, { Name: 'workspace-edit' });
     const refusal = {
       status: 403,
       headers: { 'Access-Control-Allow-Origin': '*' },
@@ -134,10 +152,11 @@ export const scenarios: Scenarios = {
     };
     await phone.page.route(/api\/workspace$/, (route) => route.fulfill(refusal), { times: 1 });
     await phone.pressControl('Delete workspace');
-    await phone.waitForText('Delete Ops?');
+    await phone.captureScreen('workspace-deletion');
     await phone.pressControl('Delete');
-    await phone.fillField('Current password', DEMO_PASSWORD);
+    await phone.waitForText('Confirm it’s you');
     await phone.captureScreen('reauthentication');
+    await phone.fillField('Current password', DEMO_PASSWORD);
     await phone.pressControl('Confirm');
     await phone.waitForText('Recently deleted');
     await phone.openApp();
@@ -153,6 +172,12 @@ export const scenarios: Scenarios = {
     await phone.captureScreen('inbox');
     await phone.pressControl('Notification settings');
     await phone.captureScreen('notification-settings');
+    await phone.captureLoadStates('notification-settings', /notification-preferences/, () =>
+      openSetting(phone, 'Notifications'),
+    );
+    await phone.captureMail('mail-digest', 'maya@halden.example');
+    await phone.page.goto(`${phone.serverUrl}/inbox/${randomUUID()}`);
+    await phone.saveScreenshot('inbox-page');
     await phone.signUp();
     await phone.pressControl('Inbox');
     await phone.captureScreen('inbox-empty');

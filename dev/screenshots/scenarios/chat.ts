@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ChannelResponse, MessageResponse } from '../../../src/api/generated';
+import { fillComposer, longPressMessage } from '../chatActions';
 import type { Phone, Scenarios } from '../Phone';
 
-const LONG_PRESS_MS = 800;
 const LONG_NAME = 'north-wall-lobby-installation-phase-two';
 const LONG_HISTORY_COUNT = 70;
-
-async function longPressText(phone: Phone, text: string): Promise<void> {
-  await phone.page.getByText(text).filter({ visible: true }).last().click({ delay: LONG_PRESS_MS });
-}
 
 function postMessage(phone: Phone, channelId: string, body: string): Promise<MessageResponse> {
   return phone.callApi('POST', `/channels/${channelId}/messages`, { clientId: randomUUID(), body });
@@ -22,17 +18,21 @@ export const scenarios: Scenarios = {
     await phone.pressControl('product');
     await phone.waitForText('Retry pairing when Wi-Fi drops');
     await phone.captureScreen('channel');
-    await longPressText(phone, 'Firmware 2.4');
+    await phone.pressControl('3 replies');
+    await fillComposer(phone, 'Thanks @');
+    await phone.captureScreen('thread');
+    await phone.pressControl('Back');
+    await longPressMessage(phone, 'Firmware 2.4');
     await phone.captureScreen('actions');
     await phone.pressControl('Edit message');
     await phone.captureScreen('editing');
     await phone.pressControl('Cancel');
-    await phone.pressControl('3 replies');
-    await phone.fillField('Reply in thread', 'Thanks @');
-    await phone.captureScreen('thread');
-    await phone.pressControl('Back');
+    await longPressMessage(phone, 'Firmware 2.4');
+    await phone.pressControl('Delete message');
+    await phone.captureScreen('deleting');
+    await phone.pressControl('Cancel');
     await phone.setOffline(true);
-    await phone.fillField('Message #product', 'Nice catch. Joining in a minute.');
+    await fillComposer(phone, 'Nice catch. Joining in a minute.');
     await phone.pressControl('Attach a file');
     const fileChooser = phone.page.waitForEvent('filechooser');
     await phone.pressControl('Choose a file');
@@ -62,13 +62,16 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Add a reaction');
     await phone.waitForText('😀');
     await phone.captureScreen('emoji-picker');
+    await phone.fillField('Search emoji', 'hand');
+    await phone.pressControl('Change skin tone');
+    await phone.captureScreen('emoji-search');
   },
 
   async withoutRole(phone) {
     await phone.signIn('noor');
     await phone.pressControl('sales');
     await phone.captureScreen('cards-without-role');
-    await longPressText(phone, 'want brass');
+    await longPressMessage(phone, 'want brass');
     await phone.pressControl('Report message');
     await phone.captureScreen('report');
   },
@@ -78,8 +81,13 @@ export const scenarios: Scenarios = {
     await phone.pressControl('leadership');
     await phone.pressControl('Conversation details');
     await phone.captureScreen('details');
+    await phone.pressControl('Edit name and topic');
+    await phone.captureScreen('edit-channel');
+    await phone.pressControl('Close');
     await phone.pressControl('Members');
     await phone.captureScreen('members');
+    await phone.pressControl('Add a member');
+    await phone.captureScreen('add-member');
     await phone.openApp();
     await phone.pressControl('New conversation');
     await phone.pressControl('New message');
@@ -103,6 +111,10 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Conversation details');
     await phone.pressControl('Files');
     await phone.captureScreen('files-empty');
+    await phone.openApp();
+    await phone.pressControl('New conversation');
+    await phone.pressControl('New message');
+    await phone.captureScreen('new-message-empty');
   },
 
   async longHistory(phone) {
@@ -123,17 +135,26 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Jump to latest');
     await phone.waitForText(`Pendant ${LONG_HISTORY_COUNT}`);
     await phone.setOffline(true);
-    await phone.fillField('Message', 'That was the last one.');
+    await fillComposer(phone, 'That was the last one.');
     await phone.pressControl('Send');
     await phone.callApi('PATCH', `/channels/${id}`, { isArchived: true });
     await phone.setOffline(false);
     await phone.waitForText('Not sent');
     await phone.captureScreen('refused-in-archived-channel');
+    await phone.pressControl('Back');
+    await phone.pressControl('Dismiss');
+    await phone.waitForText('Nothing to review');
+    await phone.captureScreen('reports-empty');
   },
 
   async loadStates(phone) {
     await phone.signIn('maya');
     await phone.captureLoadStates('list', /api\/channels\?/, () => phone.openTab('Chat'));
     await phone.captureLoadStates('channel', /\/messages/, () => phone.pressControl('general'));
+    await phone.captureLoadStates('files', /channels\/.*\/files/, async () => {
+      await phone.pressControl('general');
+      await phone.pressControl('Conversation details');
+      await phone.pressControl('Files');
+    });
   },
 };

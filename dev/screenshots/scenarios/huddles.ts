@@ -1,12 +1,16 @@
 import type { ChannelPage } from '../../../src/api/generated';
 import type { Phone, Scenarios } from '../Phone';
 
-/** Leaves `login` in the huddle of #product, until that participant times out. */
-async function joinAs(phone: Phone, login: string): Promise<void> {
-  await phone.signIn(login);
+/** Joins as another device would. That participant stays until it times out. */
+async function joinProductHuddle(phone: Phone): Promise<void> {
   const { items } = await phone.callApi<ChannelPage>('GET', '/channels');
   const channelId = items.find(({ name }) => name === 'product')?.id;
   await phone.callApi('POST', `/channels/${channelId}/huddle/participants`, {});
+}
+
+async function joinAs(phone: Phone, login: string): Promise<void> {
+  await phone.signIn(login);
+  await joinProductHuddle(phone);
 }
 
 async function signInWithout(phone: Phone, permission: 'camera' | 'microphone'): Promise<void> {
@@ -64,5 +68,23 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Camera off');
     await phone.captureScreen('listen-only-with-video');
     await phone.pressControl('Leave');
+  },
+
+  async eightPeople(phone) {
+    for (const login of ['jonas', 'sam', 'elena', 'tomas', 'priya']) {
+      await joinAs(phone, login);
+    }
+    await phone.signIn('maya');
+    await phone.pressControl('Join huddle');
+    await phone.waitForText('8 people');
+    await phone.captureScreen('eight-people');
+    await joinProductHuddle(phone);
+    await phone.waitForText('no longer in the huddle');
+    await phone.captureScreen('disconnected');
+    await phone.pressControl('Rejoin');
+    await phone.waitForText(/^Live/);
+    await phone.setOffline(true);
+    await phone.waitForText('Reconnecting');
+    await phone.captureScreen('reconnecting');
   },
 };
