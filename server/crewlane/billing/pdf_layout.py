@@ -3,21 +3,19 @@
 from decimal import Decimal
 from io import BytesIO
 
-from fpdf import Align, FontFace
+from fpdf import Align
 from PIL import Image
 
 from crewlane.billing.models import BillingDocumentKind
+from crewlane.billing.pdf_line_table import CELL_PADDING, write_line_table
 from crewlane.billing.schemas import BillingDocument, Party
 from crewlane.core.date_formats import format_date
-from crewlane.core.money import format_money, format_number
+from crewlane.core.money import format_money
 from crewlane.pdf.document import (
-    BODY,
     BODY_MUTED,
     BODY_STRONG,
     CAPTION,
-    FILL_COLOR,
     HEADING,
-    MUTED_COLOR,
     TITLE,
     PdfDocument,
     TextStyle,
@@ -26,9 +24,6 @@ from crewlane.pdf.document import (
 LOGO_WIDTH, LOGO_HEIGHT = 50, 18
 PARTY_COLUMN_WIDTH = 64
 SECTION_GAP = 8
-CELL_PADDING = 2.5
-NUMBER_COLUMN_GAP = 3 * CELL_PADDING
-MIN_DESCRIPTION_WIDTH = 60
 TOTALS_WIDTH = 84
 DEADLINE_LABELS = {BillingDocumentKind.QUOTATION: "Valid until", BillingDocumentKind.INVOICE: "Due"}
 
@@ -41,7 +36,7 @@ def lay_out_document(
     pdf.add_page()
     _write_header(pdf, document, logo=logo, status_label=status_label)
     _write_parties(pdf, document)
-    _write_lines(pdf, document)
+    write_line_table(pdf, document)
     _write_totals(pdf, document, paid_amount=paid_amount)
     _write_section(pdf, "Terms", document.terms)
     if document.kind == BillingDocumentKind.INVOICE:
@@ -84,46 +79,6 @@ def _write_party(pdf: PdfDocument, label: str, party: Party) -> None:
     pdf.write_text(party.address, width_mm=PARTY_COLUMN_WIDTH)
     if party.tax_number:
         pdf.write_text(f"Tax number {party.tax_number}", BODY_MUTED, width_mm=PARTY_COLUMN_WIDTH)
-
-
-def _write_lines(pdf: PdfDocument, document: BillingDocument) -> None:
-    rows = [["Description", "Quantity", "Unit price", "Tax", "Total"]] + [
-        [
-            line.description,
-            format_number(line.quantity),
-            format_money(line.unit_price, document.currency),
-            f"{format_number(line.tax_pct)}%",
-            format_money(line.total, document.currency),
-        ]
-        for line in document.lines
-    ]
-    with pdf.table(
-        col_widths=_fit_columns(pdf, rows),
-        text_align=("LEFT", "RIGHT", "RIGHT", "RIGHT", "RIGHT"),
-        v_align="TOP",
-        borders_layout="HORIZONTAL_LINES",
-        headings_style=FontFace(size_pt=8, color=MUTED_COLOR, fill_color=FILL_COLOR),
-        line_height=5,
-        padding=CELL_PADDING,
-    ) as table:
-        for row in rows:
-            table.row(row)
-    pdf.draw_rule()
-
-
-def _fit_columns(pdf: PdfDocument, rows: list[list[str]]) -> list[float]:
-    """Set the table's font size, and return its column widths.
-
-    Numbers never wrap. If they leave too little for the description, the font shrinks.
-    """
-    pdf.apply_style(BODY)
-    _descriptions, *number_columns = zip(*rows, strict=True)
-    text_widths = [max(map(pdf.get_string_width, column)) for column in number_columns]
-    available_width = pdf.epw - MIN_DESCRIPTION_WIDTH - len(text_widths) * NUMBER_COLUMN_GAP
-    scale = min(1, available_width / sum(text_widths))
-    pdf.set_font_size(BODY.size_pt * scale)
-    number_widths = [width * scale + NUMBER_COLUMN_GAP for width in text_widths]
-    return [pdf.epw - sum(number_widths), *number_widths]
 
 
 def _write_totals(pdf: PdfDocument, document: BillingDocument, *, paid_amount: Decimal) -> None:

@@ -14,6 +14,10 @@ from crewlane.core.records import get_record
 from crewlane.files.models import FileAsset
 from crewlane.integrations.file_storage import FileStorage
 from crewlane.pdf.files import PdfFile
+from crewlane.pdf.subprocesses import render_in_subprocess
+
+# More text takes seconds to lay out, and in a thread it would slow every other request.
+MAX_IN_PROCESS_CHARACTER_COUNT = 10_000
 
 
 async def read_logo(
@@ -38,15 +42,22 @@ async def render_billing_pdf(
     status_label: str = "",
     paid_amount: Decimal = ZERO_AMOUNT,
 ) -> PdfFile:
-    def render_content() -> bytes:
-        # Imported on first use, since fpdf2 and its font tools take tens of megabytes.
-        from crewlane.billing.pdf_layout import lay_out_document
+    render_content = partial(_render_content, document, logo, status_label, paid_amount)
+    character_count = sum(len(line.description) for line in document.lines)
+    if character_count > MAX_IN_PROCESS_CHARACTER_COUNT:
+        content = await render_in_subprocess(render_content)
+    else:
+        content = await asyncio.to_thread(render_content)
+    return PdfFile(f"{document.title}.pdf", content)
 
-        return lay_out_document(
-            document, logo=logo, status_label=status_label, paid_amount=paid_amount
-        )
 
-    return PdfFile(f"{document.title}.pdf", await asyncio.to_thread(render_content))
+def _render_content(
+    document: BillingDocument, logo: bytes | None, status_label: str, paid_amount: Decimal
+) -> bytes:
+    # Imported on first use, since fpdf2 and its font tools take tens of megabytes.
+    from crewlane.billing.pdf_layout import lay_out_document
+
+    return lay_out_document(document, logo=logo, status_label=status_label, paid_amount=paid_amount)
 
 
 def build_page_context(document: BillingDocument, *, logo: bytes | None) -> dict[str, object]:

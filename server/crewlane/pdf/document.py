@@ -1,26 +1,25 @@
-"""The fonts, page frame and text styles of our PDFs.
+"""The page frame and text styles of our PDFs.
 
 This imports fpdf2, so modules that build on it are imported when a PDF is first needed.
 """
 
 import unicodedata
 from dataclasses import dataclass
-from functools import cache
-from pathlib import Path
 
-import uharfbuzz
 from fpdf import FPDF, Align, XPos, YPos
 
-FONT_DIRECTORY = Path(__file__).parent / "fonts"
-MAIN_FONT_FILES = {"": "NotoSans-Regular.ttf", "B": "NotoSans-Bold.ttf"}
-FALLBACK_FONT_FILES = {
-    "arabic": "NotoSansArabic-Regular.ttf",
-    "hebrew": "NotoSansHebrew-Regular.ttf",
-    "devanagari": "NotoSansDevanagari-Regular.ttf",
-    "thai": "NotoSansThai-Regular.ttf",
-    "cjk": "wqy-microhei.ttc",
-}
+from crewlane.pdf.glyphs import (
+    FALLBACK_FONT_FILES,
+    FONT_DIRECTORY,
+    MAIN_FONT_FILES,
+    REPLACEMENT_CHARACTER,
+    build_substitutions,
+    has_missing_glyphs,
+    select_fallback_families,
+)
+from crewlane.pdf.wrapping import wrap_text
 
+MISSING_GLYPH_NOTE = f"{REPLACEMENT_CHARACTER} stands for a character that this PDF can’t show."
 MARGIN_MM = 18
 LINE_HEIGHT_FACTOR = 1.5
 
@@ -51,13 +50,13 @@ class PdfDocument(FPDF):
         """`text` holds every character that will be printed. It selects the fonts to load."""
         super().__init__(format="A4")
         self._footer_text = footer_text
+        self._has_missing_glyphs = has_missing_glyphs(text)
         for style, file_name in MAIN_FONT_FILES.items():
             self.add_font("main", style, FONT_DIRECTORY / file_name)
-        fallback_families = _select_fallback_families(text)
+        fallback_families = select_fallback_families(text)
         for family in fallback_families:
             self.add_font(family, "", FONT_DIRECTORY / FALLBACK_FONT_FILES[family])
         self.set_fallback_fonts(fallback_families, exact_match=False)
-        self.set_text_shaping(any(map(_needs_shaping, text)))
         # Otherwise fpdf2 replaces "{nb}" in users' text with the page count.
         self.alias_nb_pages("")
         self.set_title(title)
@@ -69,9 +68,27 @@ class PdfDocument(FPDF):
         self.apply_style(BODY)
 
     def footer(self) -> None:
-        if self._footer_text:
+        if not self._footer_text:
+            return
+        if self._has_missing_glyphs:
             self.set_y(-MARGIN_MM)
-            self.write_text(f"{self._footer_text} · Page {self.page_no()}", CAPTION, align=Align.R)
+            self.write_text(MISSING_GLYPH_NOTE, CAPTION)
+        self.set_y(-MARGIN_MM)
+        self.write_text(f"{self._footer_text} · Page {self.page_no()}", CAPTION, align=Align.R)
+
+    def normalize_text(self, text: str) -> str:
+        """fpdf2 passes all text through this method, and omits a character that no font has."""
+        return text.translate(build_substitutions(text))
+
+    def select_shaping(self, text: str) -> None:
+        """Shaping joins right-to-left letters and places marks. Other text is faster without."""
+        directions = [unicodedata.bidirectional(character) for character in text]
+        has_marks = any(unicodedata.category(character).startswith("M") for character in text)
+        base_direction = next((item for item in directions if item in ("L", "R", "AL")), "L")
+        self.set_text_shaping(
+            has_marks or "R" in directions or "AL" in directions,
+            direction="ltr" if base_direction == "L" else "rtl",
+        )
 
     def apply_style(self, style: TextStyle) -> None:
         self.set_font("main", "B" if style.is_bold else "", style.size_pt)
@@ -83,15 +100,20 @@ class PdfDocument(FPDF):
         """Write a wrapped paragraph at the cursor, and move below it."""
         if text:
             self.apply_style(style)
+            self.select_shaping(text)
             line_height = self.font_size * LINE_HEIGHT_FACTOR
             self.multi_cell(
                 width_mm,
                 line_height,
-                text.expandtabs(1),
+                text,
                 align=align,
                 new_x=XPos.LEFT,
                 new_y=YPos.NEXT,
             )
+
+    def break_lines(self, text: str, *, width_mm: float) -> list[str]:
+        self.select_shaping(text)
+        return wrap_text(text, max_width=width_mm, measure_width=self.get_string_width)
 
     def draw_rule(self) -> None:
         """Draw a line from the cursor to the right margin."""
@@ -100,28 +122,3 @@ class PdfDocument(FPDF):
     def reserve_height(self, height_mm: float) -> None:
         if self.will_page_break(height_mm):
             self.add_page()
-
-
-def _needs_shaping(character: str) -> bool:
-    """Shaping joins right-to-left letters and places marks. Other text is far faster without."""
-    return unicodedata.bidirectional(character) in ("R", "AL") or unicodedata.category(
-        character
-    ).startswith("M")
-
-
-def _select_fallback_families(text: str) -> list[str]:
-    missing_code_points = {
-        ord(character) for character in text if character.isprintable()
-    } - _get_code_points(MAIN_FONT_FILES[""])
-    return [
-        family
-        for family, file_name in FALLBACK_FONT_FILES.items()
-        if missing_code_points and missing_code_points & _get_code_points(file_name)
-    ]
-
-
-@cache
-def _get_code_points(file_name: str) -> frozenset[int]:
-    return frozenset(
-        uharfbuzz.Face(uharfbuzz.Blob.from_file_path(FONT_DIRECTORY / file_name)).unicodes
-    )

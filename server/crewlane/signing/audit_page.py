@@ -2,6 +2,7 @@
 
 from crewlane.core.date_formats import format_instant
 from crewlane.pdf.document import BODY_MUTED, CAPTION, HEADING, TITLE, PdfDocument
+from crewlane.pdf.glyphs import has_missing_glyphs
 from crewlane.signing.audit import AuditRecord
 from crewlane.signing.strokes import PAD_HEIGHT, PAD_WIDTH
 
@@ -14,10 +15,10 @@ SECTION_GAP = 8
 def render_audit_page(record: AuditRecord, *, signature_image: bytes) -> bytes:
     signing_request = record.signing_request
     channel = (
-        "in person on the sender's phone" if record.device.hosted_by else "on the signing page"
+        "in person on the sender’s phone" if record.device.hosted_by else "on the signing page"
     )
     rows = {
-        "Signed by": record.submission.signer_name,
+        "Signed by": _format_signer_name(record.submission.signer_name),
         "Signed on": format_instant(record.signed_at),
         "Method": f"{record.submission.method.capitalize()} {channel}",
         "Network address": record.device.client_address,
@@ -46,3 +47,11 @@ def render_audit_page(record: AuditRecord, *, signature_image: bytes) -> bytes:
         BODY_MUTED,
     )
     return bytes(pdf.output())
+
+
+def _format_signer_name(name: str) -> str:
+    """Add the code points of a name that the fonts cannot print, so that the record is complete."""
+    if not has_missing_glyphs(name):
+        return name
+    code_points = " ".join(f"U+{ord(character):04X}" for character in name)
+    return f"{name}\nThis PDF can’t show every character. In Unicode the name is {code_points}."

@@ -40,6 +40,7 @@ def _render_name(name: str) -> bytes:
     pdf.set_margin(0)
     pdf.add_page(format=(PAD_WIDTH / PIXELS_PER_MM, PAD_HEIGHT / PIXELS_PER_MM))
     pdf.apply_style(TextStyle(MAX_NAME_SIZE_PT))
+    pdf.select_shaping(name)
     scale = min(1, 0.85 * pdf.w / max(pdf.get_string_width(name), 1))
     pdf.apply_style(TextStyle(MAX_NAME_SIZE_PT * scale))
     with pdf.skew(ax=NAME_SLANT_DEGREES, x=pdf.w / 2, y=pdf.h / 2):

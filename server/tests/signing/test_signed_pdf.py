@@ -52,6 +52,14 @@ async def test_every_character_has_a_glyph(admin, visitor, signer_name, caplog):
     assert "missing the following glyphs" not in caplog.text
 
 
+async def test_name_without_glyphs_is_recorded_as_code_points(admin, visitor):
+    quotation = await create_sent_quotation(admin)
+
+    await sign_subject(visitor, quotation, signerName="கமல", method="typed")
+
+    assert "U+0B95" in read_page_texts(await download_pdf(admin, quotation))[-1]
+
+
 async def test_hash_of_the_preview_signs_in_person(admin):
     quotation = await create_sent_quotation(admin, terms='Über "30" days\nnet')
     preview = read_json(await admin.get(f"{get_request_path(quotation)}/preview"))
