@@ -53,8 +53,28 @@ export const scenarios: Scenarios = {
     await phone.callApi('PATCH', `/quotations/${id}`, { terms: 'Net 14' });
     await phone.page.reload();
     await phone.saveScreenshot('replaced');
+    await phone.callApi('DELETE', `/quotations/${(await openNewQuotation(phone)).id}`);
+    await phone.page.reload();
+    await phone.saveScreenshot('withdrawn');
     await phone.page.goto(`${phone.serverUrl}/sign/0000`);
     await phone.saveScreenshot('not-found');
+  },
+
+  async longValues(phone) {
+    await phone.signUp('Northern Architectural Lighting and Fixtures International');
+    const { id } = await phone.callApi<InvoiceResponse>('POST', '/invoices', {
+      customerName: 'Internationale Gesellschaft für Beleuchtungstechnik und Innenarchitektur mbH',
+      lines: [{ ...LINES[0], quantity: '99999.99', unitPrice: '8765432.10' }],
+      issueDate: '2020-11-28',
+      dueDate: '2020-12-28',
+    });
+    await phone.callApi('POST', `/invoices/${id}/issue`);
+    const invoice = await phone.callApi<InvoiceResponse>('POST', `/invoices/${id}/payment-link`);
+    await phone.page.goto(String(invoice.paymentLinkUrl));
+    await phone.saveScreenshot('long-values');
+    await phone.callApi('POST', `/invoices/${id}/void`);
+    await phone.page.reload();
+    await phone.saveScreenshot('void');
   },
 
   async document(phone) {

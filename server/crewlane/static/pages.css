@@ -82,6 +82,7 @@ a {
   color: var(--text-muted);
   font-size: 13px;
   font-weight: 400;
+  line-height: 1.4;
 }
 
 .centered {
@@ -234,6 +235,10 @@ textarea {
   letter-spacing: -0.8px;
 }
 
+.display.long {
+  font-size: 24px;
+}
+
 .outcome {
   display: flex;
   flex-direction: column;
@@ -283,6 +288,21 @@ textarea {
 .amount {
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
+}
+
+/* A long amount moves to a line of its own. */
+.amount-row {
+  flex-wrap: wrap;
+  justify-content: flex-end;
+  row-gap: 2px;
+}
+
+.amount-row > :first-child {
+  flex: 1 1 48%;
+}
+
+.included-tax {
+  display: inline-block;
 }
 
 .total {

@@ -57,6 +57,12 @@ async def test_report_changes_no_balance(admin, visitor, invoice):
     assert (current_invoice["balance"], len(current_invoice["pendingReports"])) == ("333.00", 1)
 
 
+async def test_reported_balance_is_not_suggested_again(visitor, invoice):
+    await post_payment_report(visitor, invoice, "333.00")
+
+    assert 'value="333.00"' not in (await visitor.get(invoice["paymentLinkUrl"])).text
+
+
 async def test_report_that_is_submitted_twice_notifies_once(admin, visitor, invoice):
     await asyncio.gather(
         post_payment_report(visitor, invoice), post_payment_report(visitor, invoice)

@@ -12,7 +12,7 @@
   </header>
   <ul class="lines">
     {% for line in document.lines %}
-    <li class="row">
+    <li class="row amount-row">
       <div>
         <p><bdi>{{ line.description }}</bdi></p>
         <p class="muted">
@@ -24,8 +24,8 @@
     </li>
     {% endfor %}
   </ul>
-  <div class="row">
-    <h2>Total {% if document.tax %}<span class="muted">includes {{ format_money(document.tax) }} tax</span>{% endif %}</h2>
+  <div class="row amount-row">
+    <h2>Total {% if document.tax %}<span class="muted included-tax">includes {{ format_money(document.tax) }} tax</span>{% endif %}</h2>
     <span class="amount total">{{ format_money(document.total) }}</span>
   </div>
   {% if document.terms %}

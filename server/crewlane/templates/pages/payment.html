@@ -20,7 +20,8 @@
     <h1 class="muted">Balance due to {{ seller }}</h1>
     {% if is_past_due_date %}<span class="badge danger">Overdue</span>{% endif %}
   </div>
-  <p class="display">{{ format_money(invoice.balance) }}</p>
+  {% set balance = format_money(invoice.balance) %}
+  <p class="display{{ ' long' if balance | length > 15 }}">{{ balance }}</p>
   <p class="muted">Due {{ due_date }}{% if invoice.paid_amount %} · {{ format_money(invoice.paid_amount) }} already paid{% endif %}</p>
 </header>
 {% for report in pending_reports %}
@@ -40,10 +41,10 @@
 {% endif %}
 <form class="card stack" method="post" action="{{ page_path }}">
   <div>
-    <h2>Already paid?</h2>
+    <h2>{{ "Made another payment?" if pending_reports else "Already paid?" }}</h2>
     <p class="muted">Tell {{ seller }} so that they can match your payment.</p>
   </div>
-  {{ render_input(form, "amount", "Amount (" ~ document.currency ~ ")", invoice.balance, type="number", inputmode="decimal", min="0.01", step="0.01") }}
+  {{ render_input(form, "amount", "Amount (" ~ document.currency ~ ")", "" if pending_reports else invoice.balance, type="number", inputmode="decimal", min="0.01", step="0.01") }}
   {{ render_input(form, "reference", "Payment reference", maxlength=100, autocomplete="off") }}
   <button class="button{{ ' secondary' if checkout_url }}">Report payment</button>
 </form>

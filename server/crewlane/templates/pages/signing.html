@@ -22,7 +22,9 @@
     <span class="muted amount">{{ signing_request.page_count }} page{{ "s" if signing_request.page_count > 1 }}</span>
   </div>
   {% for page_number in range(1, signing_request.page_count + 1) %}
-  <img class="document-page" src="{{ page_path }}/pages/{{ page_number }}" alt="Page {{ page_number }}" width="210" height="297" loading="lazy">
+  <a href="{{ page_path }}/pages/{{ page_number }}" target="_blank" aria-label="Enlarge page {{ page_number }}">
+    <img class="document-page" src="{{ page_path }}/pages/{{ page_number }}" alt="Page {{ page_number }}" width="210" height="297" loading="lazy">
+  </a>
   {% endfor %}
 </section>
 {% endif %}
