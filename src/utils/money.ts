@@ -34,6 +34,11 @@ export function sumAmounts(amounts: readonly string[]): string {
   return amounts.reduce((sum, amount) => sum.plus(amount), Big(0)).toFixed(2);
 }
 
+/** Returns `amount` with two decimals, as the API does. */
+export function normalizeAmount(amount: string): string {
+  return Big(amount).toFixed(2);
+}
+
 export function subtractAmount(minuend: string, subtrahend: string): string {
   return Big(minuend).minus(subtrahend).toFixed(2);
 }

@@ -3,6 +3,14 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { fillField, openTab, pressControl } from './actions';
+import { createAdmin } from './api';
+import { launchApp } from './phone';
+
+export async function launchAsAdmin(createRecords?) {
+  const admin = await createAdmin();
+  const record = await createRecords?.(admin);
+  return { admin, record, phone: await launchApp(admin) };
+}
 
 export async function openSalesSegment(name) {
   await openTab('Sales');

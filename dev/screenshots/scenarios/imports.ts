@@ -1,4 +1,4 @@
-import type { Scenarios } from '../Phone';
+import type { Phone, Scenarios } from '../Phone';
 
 const TICKET_FILE = `Summary,Issue key,Status,Priority,Assignee,Story points,Due date
 Dealer map,OLD-1,In Progress,Highest,Maya Okafor,5,03/04/2027
@@ -6,7 +6,34 @@ Press kit,OLD-2,Waiting for photos,Low,Dana Kerr,2,
 Cookie banner,OLD-3,To Do,Medium,,40,
 Spring catalogue,OLD-4,Done,High,Maya Okafor,8,05/04/2027`;
 
+// "Łukasz Testowy" in Windows-1250.
+const LEGACY_LEAD_FILE = Buffer.from('Name\n\xa3ukasz Testowy', 'latin1');
+
+async function chooseFile(phone: Phone, buffer: Buffer): Promise<void> {
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.pressControl('Choose a spreadsheet');
+  const name = 'Website relaunch, everything, exported in March.csv';
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer });
+}
+
 export const scenarios: Scenarios = {
+  async leads(phone) {
+    await phone.signUp();
+    await phone.openTab('Sales');
+    await phone.pressControl('Import leads');
+    await chooseFile(phone, Buffer.from([0xd0, 0xcf, 0, 0]));
+    await phone.waitForText('This file can’t be read');
+    await phone.captureScreen('unreadable-file');
+    await chooseFile(phone, LEGACY_LEAD_FILE);
+    await phone.waitForText('1 row');
+    await phone.captureScreen('code-page');
+    await phone.pressControl('Alphabet');
+    await phone.captureScreen('code-page-options');
+    await phone.pressControl('Łukasz', 'radio');
+    await phone.waitForText('Import 1 lead');
+    await phone.captureScreen('code-page-chosen');
+  },
+
   async tickets(phone) {
     await phone.signUp();
     await phone.callApi('POST', '/projects', { name: 'Website', key: 'WEB' });
@@ -16,15 +43,7 @@ export const scenarios: Scenarios = {
     await phone.setOffline(true);
     await phone.captureScreen('offline');
     await phone.setOffline(false);
-    const fileChooser = phone.page.waitForEvent('filechooser');
-    await phone.pressControl('Choose a spreadsheet');
-    await (
-      await fileChooser
-    ).setFiles({
-      name: 'Website relaunch, all issues, exported in March.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(TICKET_FILE),
-    });
+    await chooseFile(phone, Buffer.from(TICKET_FILE));
     await phone.waitForText('4 rows');
     await phone.captureScreen('questions');
     await phone.pressControl('03/04/2027');

@@ -24,6 +24,10 @@ export const scenarios: Scenarios = {
       await chooseDashboard(phone, name);
       await phone.captureScreen(`dashboard-${name.toLowerCase()}`);
     }
+    await phone.page.getByRole('button', { name: /, Period$/ }).click();
+    await phone.page.getByText('Last year').click();
+    await phone.page.getByText('Overdue by age').scrollIntoViewIfNeeded();
+    await phone.captureScreen('dashboard-year');
     await phone.pressControl('Invoiced');
     await phone.captureScreen('dashboard-rows');
   },

@@ -31,6 +31,9 @@ export const scenarios: Scenarios = {
     await phone.signIn('maya');
     await openSegment(phone, 'Leads');
     await phone.captureScreen('leads');
+    await pressAndCapture(phone, 'Import or export', 'spreadsheet-menu');
+    await phone.pressControl('Import leads');
+    await phone.pressControl('Close');
     await pressAndCapture(phone, 'Clara Whitby', 'lead');
     await pressAndCapture(phone, 'Convert to deal', 'lead-conversion');
     await phone.pressControl('Close');
@@ -76,6 +79,9 @@ export const scenarios: Scenarios = {
     await openSegment(phone, 'Quotes');
     await pressAndCapture(phone, 'Kestrel', 'quotation-sent');
     await pressAndCapture(phone, 'Sign in person', 'signature');
+    await phone.pressControl('Sign quotation');
+    await phone.page.getByText('Signing records your name').scrollIntoViewIfNeeded();
+    await phone.captureScreen('signature-errors');
     await phone.pressControl('Close');
     await pressAndCapture(phone, 'Send link', 'signing-link');
     await pressAndCapture(phone, 'Send by email', 'signing-mail');
@@ -182,6 +188,13 @@ export const scenarios: Scenarios = {
       await pressAndCapture(phone, 'Internationale', `long-${segment.toLowerCase()}-detail`);
       await phone.pressControl('Back');
     }
+    await phone.pressControl('Customers');
+    await pressAndCapture(phone, 'Internationale', 'long-customer');
+    await phone.pressControl('Internationale');
+    await phone.pressControl('Stage');
+    await phone.pressControl('Lost', 'radio');
+    await phone.waitForText('Why was this deal lost?');
+    await phone.captureScreen('loss-reason');
   },
 
   async noPermission(phone) {
@@ -203,6 +216,9 @@ export const scenarios: Scenarios = {
     );
     await phone.captureLoadStates('state-invoice', /api\/invoices\//, () =>
       openSegment(phone, 'Invoices', 'Marlow'),
+    );
+    await phone.captureLoadStates('state-signature', /api\/signing-requests/, () =>
+      openSegment(phone, 'Quotes', 'Kestrel', 'Sign in person'),
     );
     await phone.captureLoadStates('state-customers', /api\/customers/, () =>
       openSegment(phone, 'Leads', 'Customers'),

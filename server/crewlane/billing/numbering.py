@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.billing.models import BillingDocumentKind, NumberCounter
@@ -23,3 +23,14 @@ async def allocate_number(
         .returning(col(NumberCounter.last_number))
     )
     return f"{NUMBER_PREFIXES[kind]}-{(await session.exec(statement)).scalar_one():04}"
+
+
+async def release_last_number(
+    session: AsyncSession, kind: BillingDocumentKind, *, workspace_id: UUID
+) -> None:
+    """Undo an `allocate_number` call of the same transaction."""
+    await session.exec(
+        update(NumberCounter)
+        .where(col(NumberCounter.workspace_id) == workspace_id, col(NumberCounter.kind) == kind)
+        .values(last_number=NumberCounter.last_number - 1)
+    )

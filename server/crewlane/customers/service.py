@@ -1,21 +1,20 @@
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.constraints import flush_or_raise
 from crewlane.core.pagination import PageRequest, fetch_page
 from crewlane.core.permissions import Permission
 from crewlane.core.records import delete_unreferenced_record
-from crewlane.core.text_search import build_contains_condition
 from crewlane.customers.access import get_customer, get_customer_for_update
 from crewlane.customers.errors import (
     CustomerInUseError,
     CustomerNameTakenError,
     CustomerRequiredError,
 )
-from crewlane.customers.models import Customer, build_name_key
+from crewlane.customers.models import SEARCH_TEXT, Customer, build_name_key
 from crewlane.customers.schemas import CustomerChoice, CustomerCreate, CustomerPage, CustomerUpdate
 from crewlane.events.models import EventType
 from crewlane.events.service import record_event
@@ -29,9 +28,7 @@ async def list_customers(
     require_permission(membership, Permission.READ_SALES)
     statement = select(Customer).where(
         Customer.workspace_id == membership.workspace_id,
-        build_contains_condition(
-            query, col(Customer.name), col(Customer.contact_name), col(Customer.email)
-        ),
+        *(func.strpos(SEARCH_TEXT, func.normalize_search_text(word)) > 0 for word in query.split()),
     )
     return CustomerPage.model_validate(
         await fetch_page(session, statement, page=page, order_by=[col(Customer.name_key)])

@@ -15,6 +15,8 @@ DealTitle = Annotated[RequiredText, Field(max_length=200)]
 
 
 class DealCreate(CustomerChoice):
+    # Becomes the id, so that a repeated request returns the first record.
+    client_id: UUID | None = None
     title: DealTitle
     value: Money
     stage: DealStage = DealStage.PROSPECT

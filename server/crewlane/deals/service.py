@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from crewlane.chat.access import get_conversation
 from crewlane.core.clock import get_current_time
 from crewlane.core.permissions import Permission
-from crewlane.core.records import delete_unreferenced_record
+from crewlane.core.records import delete_unreferenced_record, insert_record_once
 from crewlane.customers.service import resolve_customer
 from crewlane.deals.access import get_deal_for_update
 from crewlane.deals.errors import DealHasQuotationsError
@@ -28,6 +28,7 @@ async def create_deal(
     require_permission(membership, Permission.WRITE_SALES)
     customer = await resolve_customer(session, membership=membership, choice=request)
     deal = Deal(
+        id=request.client_id or uuid4(),
         workspace_id=membership.workspace_id,
         customer_id=customer.id,
         customer_name=customer.name,
@@ -42,7 +43,7 @@ async def create_deal(
     if request.channel_id:
         await get_conversation(session, membership=membership, channel_id=request.channel_id)
     set_deal_stage(deal, request.stage)
-    session.add(deal)
+    deal = await insert_record_once(session, deal)
     record_deal_change(session, deal=deal)
     return deal
 

@@ -1,12 +1,12 @@
 """Sorts a sheet's rows into new records, existing ones and errors."""
 
-from collections import Counter, defaultdict
-from collections.abc import Iterable, Sequence
+from collections import Counter
+from collections.abc import Sequence
 from dataclasses import dataclass
 
-from crewlane.customers.models import build_name_key
 from crewlane.imports.columns import CellError, ColumnReader
-from crewlane.imports.definitions import REQUIRED, ImportField, RecordDefinition, RecordValues
+from crewlane.imports.definitions import REQUIRED, ImportField, RecordDefinition
+from crewlane.imports.matching import Matches, ValidRow, hash_key
 from crewlane.imports.schemas import (
     ImportColumn,
     ImportFieldResponse,
@@ -22,66 +22,84 @@ MAX_LISTED_ERROR_COUNT = 1000
 SAMPLE_ROW_COUNT = 3
 MAX_EXAMPLE_LENGTH = 120
 
-RecordKey = tuple[str, ...]
+
+@dataclass(frozen=True)
+class ParsedSheet:
+    sheet: Sheet
+    readers: list[ColumnReader]
+    valid_rows: list[ValidRow]
+    errors: list[RowError]
 
 
 @dataclass(frozen=True)
 class Analysis:
     preview: ImportPreview
-    new_records: list[RecordValues]
+    new_rows: list[ValidRow]
+    matches: Matches
 
 
-def build_record_key(values: Iterable[object]) -> RecordKey:
-    return tuple(build_name_key(str(value or "")) for value in values)
-
-
-def analyze_sheet(
+def parse_sheet(
     sheet: Sheet,
     *,
     definition: RecordDefinition,
     fields: Sequence[ImportField],
     settings: ImportSettings,
-    existing_keys: Counter[RecordKey],
-) -> Analysis:
+) -> ParsedSheet:
     readers = [ColumnReader(field, sheet=sheet, settings=settings) for field in fields]
     key_reader = next(reader for reader in readers if reader.field.name == definition.key_names[0])
     field_names = [field.name for field in fields]
     errors: list[RowError] = []
-    new_records: dict[int, RecordValues] = {}
-    row_numbers_by_key: defaultdict[RecordKey, list[int]] = defaultdict(list)
+    valid_rows: list[ValidRow] = []
+    first_row_numbers: dict[str, int] = {}
     for row, *values in zip(sheet.rows, *(reader.read_values() for reader in readers), strict=True):
         if error := _find_row_error(sheet, row, readers, values):
             errors.append(error)
             continue
         record = dict(zip(field_names, values, strict=True))
-        key = build_record_key(record[name] for name in definition.key_names)
-        row_numbers = row_numbers_by_key[key]
-        row_numbers.append(row.number)
-        if definition.is_key_unique and len(row_numbers) > 1:
-            message = f"“{record[key_reader.field.name]}” is already in row {row_numbers[0]}."
+        key_hash = hash_key(record[name] for name in definition.key_names)
+        first_row_number = first_row_numbers.setdefault(key_hash, row.number)
+        if definition.is_key_unique and first_row_number != row.number:
+            message = f"“{record[key_reader.field.name]}” is already in row {first_row_number}."
             errors.append(
                 RowError(row_number=row.number, column=key_reader.column_name, message=message)
             )
-        elif len(row_numbers) > existing_keys[key]:
-            new_records[row.number] = record
-    preview = ImportPreview(
+        else:
+            valid_rows.append(ValidRow(row.number, key_hash, record))
+    return ParsedSheet(sheet, readers, valid_rows, errors)
+
+
+def analyze_sheet(parsed_sheet: ParsedSheet, matches: Matches) -> Analysis:
+    """Of several rows with one key, as many exist as there are records with it."""
+    record_counts = Counter(
+        key.key_hash for key in matches.by_current_key | matches.by_imported_key
+    )
+    new_rows = []
+    for row in parsed_sheet.valid_rows:
+        if record_counts[row.key_hash]:
+            record_counts[row.key_hash] -= 1
+        else:
+            new_rows.append(row)
+    return Analysis(_build_preview(parsed_sheet, new_rows), new_rows, matches)
+
+
+def _build_preview(parsed_sheet: ParsedSheet, new_rows: Sequence[ValidRow]) -> ImportPreview:
+    sheet, readers = parsed_sheet.sheet, parsed_sheet.readers
+    fields = [reader.field for reader in readers]
+    return ImportPreview(
+        code_page_question=sheet.code_page_question,
         columns=[
             ImportColumn(name=name, example=sheet.find_example(name)[:MAX_EXAMPLE_LENGTH])
             for name in sheet.column_names
         ],
         fields=[response for reader in readers for response in _describe_fields(reader)],
         row_count=len(sheet.rows),
-        new_count=len(new_records),
-        existing_count=len(sheet.rows) - len(new_records) - len(errors),
-        error_count=len(errors),
-        row_errors=errors[:MAX_LISTED_ERROR_COUNT],
-        sample_rows=[
-            _build_sample_row(fields, *item)
-            for item in list(new_records.items())[:SAMPLE_ROW_COUNT]
-        ],
-        blocking_message=_find_blocking_message(readers),
+        new_count=len(new_rows),
+        existing_count=len(parsed_sheet.valid_rows) - len(new_rows),
+        error_count=len(parsed_sheet.errors),
+        row_errors=parsed_sheet.errors[:MAX_LISTED_ERROR_COUNT],
+        sample_rows=[_build_sample_row(fields, row) for row in new_rows[:SAMPLE_ROW_COUNT]],
+        blocking_message=_find_blocking_message(sheet, readers),
     )
-    return Analysis(preview, list(new_records.values()))
 
 
 def _find_row_error(
@@ -106,7 +124,9 @@ def _is_missing(reader: ColumnReader) -> bool:
     return reader.column_name is None and reader.field.default is REQUIRED
 
 
-def _find_blocking_message(readers: Sequence[ColumnReader]) -> str | None:
+def _find_blocking_message(sheet: Sheet, readers: Sequence[ColumnReader]) -> str | None:
+    if sheet.code_page_question and sheet.code_page_question.answer is None:
+        return "Choose the alphabet that this file is written in."
     for reader in readers:
         if _is_missing(reader):
             return f"Choose the column for {reader.field.label}."
@@ -135,12 +155,10 @@ def _describe_fields(reader: ColumnReader) -> list[ImportFieldResponse]:
     ]
 
 
-def _build_sample_row(
-    fields: Sequence[ImportField], row_number: int, record: RecordValues
-) -> SampleRow:
-    texts = {field.label: field.format_value(record[field.name]) for field in fields}
+def _build_sample_row(fields: Sequence[ImportField], row: ValidRow) -> SampleRow:
+    texts = {field.label: field.format_value(row.values[field.name]) for field in fields}
     return SampleRow(
-        row_number=row_number,
+        row_number=row.number,
         cells=[
             LabelledValue(label=label, value=text[:MAX_EXAMPLE_LENGTH])
             for label, text in texts.items()

@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, true
 from sqlmodel import SQLModel, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -95,12 +95,15 @@ class ImportField:
 
 @dataclass(frozen=True)
 class RecordDefinition:
+    table: type[WorkspaceRecord]
     fields: Sequence[ImportField]
     # Words that other tools put before a header, as in "Deal - Title".
     header_prefixes: Sequence[str]
     # Records that agree in these fields are the same record.
     key_names: Sequence[str]
     is_key_unique: bool
+    # Holds the first key field. The database narrows the search for existing records by it.
+    lookup_column: SQLColumnExpression[str]
     event_types: Sequence[EventType]
     # Selects one column for each field, under the field's name.
     select_records: Callable[[ListContext], Select[*tuple[Any, ...]]]

@@ -6,6 +6,7 @@ from sqlmodel import Field
 from crewlane.core.json_columns import PydanticJson
 from crewlane.core.models import (
     WorkspaceRecord,
+    WorkspaceRow,
     create_enum_type,
     create_member_foreign_key,
     create_record_foreign_key,
@@ -33,3 +34,13 @@ class ImportJob(WorkspaceRecord, table=True):
     imported_count: int = 0
     attempt_count: int = 0
     failure_message: str | None = None
+
+
+class ImportedKey(WorkspaceRow, table=True):
+    """The key that a record had in an imported file, which still matches it after an edit."""
+
+    __tablename__ = "imported_keys"
+
+    key_hash: str = Field(primary_key=True)
+    # It has no foreign key, since each record type has its own table.
+    record_id: UUID = Field(primary_key=True)

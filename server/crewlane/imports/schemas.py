@@ -38,9 +38,30 @@ class ColumnFormat(StrEnum):
     MONTH_FIRST = "month_first"
 
 
-class ImportSettings(PatchRequest):
-    """The user's choices, each keyed by field name. A request changes those that it sends."""
+class CodePage(StrEnum):
+    """The values are Python codec names."""
 
+    WESTERN = "cp1252"
+    CENTRAL_EUROPEAN = "cp1250"
+    CYRILLIC = "cp1251"
+    GREEK = "cp1253"
+    TURKISH = "cp1254"
+    HEBREW = "cp1255"
+    ARABIC = "cp1256"
+    BALTIC = "cp1257"
+    VIETNAMESE = "cp1258"
+    THAI = "cp874"
+    JAPANESE = "cp932"
+    SIMPLIFIED_CHINESE = "cp936"
+    TRADITIONAL_CHINESE = "cp950"
+    KOREAN = "cp949"
+    MAC_WESTERN = "mac_roman"
+
+
+class ImportSettings(PatchRequest):
+    """The user's choices. A request changes those that it sends. Keys are field names."""
+
+    code_page: CodePage | None = None
     column_mapping: Annotated[
         dict[FieldName, CellText | None], Field(max_length=MAX_FIELD_COUNT)
     ] = Field(default_factory=dict)
@@ -71,6 +92,17 @@ class FormatQuestion(ApiModel):
     options: list[FormatOption]
 
 
+class CodePageOption(ApiModel):
+    value: CodePage
+    label: str
+    example: str
+
+
+class CodePageQuestion(ApiModel):
+    answer: Annotated[CodePage | None, Field(description="Null while the user has to choose.")]
+    options: list[CodePageOption]
+
+
 class ImportColumn(ApiModel):
     name: str
     example: str
@@ -98,6 +130,7 @@ class SampleRow(ApiModel):
 
 
 class ImportPreview(ApiModel):
+    code_page_question: CodePageQuestion | None = None
     columns: list[ImportColumn]
     fields: list[ImportFieldResponse]
     row_count: int

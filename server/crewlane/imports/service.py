@@ -1,18 +1,16 @@
 import asyncio
-from collections import Counter
 from datetime import timedelta
-from typing import Any, BinaryIO
+from typing import BinaryIO
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from crewlane.core.deferred_tasks import defer_task
 from crewlane.core.records import get_record
 from crewlane.files.models import FileAsset
 from crewlane.files.service import read_file_content, store_file
 from crewlane.imports.access import get_own_import, require_import_permission, resolve_project_id
-from crewlane.imports.analysis import Analysis, analyze_sheet, build_record_key
+from crewlane.imports.analysis import Analysis, analyze_sheet, parse_sheet
 from crewlane.imports.definitions import ListContext, RecordDefinition, load_fields
 from crewlane.imports.errors import ImportIncompleteError, ImportStartedError
 from crewlane.imports.mapping import (
@@ -20,10 +18,12 @@ from crewlane.imports.mapping import (
     list_known_headers,
     suggest_column_mapping,
 )
+from crewlane.imports.matching import find_matches
 from crewlane.imports.models import ImportJob
 from crewlane.imports.record_types import RECORD_DEFINITIONS
 from crewlane.imports.schemas import (
     STARTED_STATUSES,
+    CodePage,
     ImportRecordType,
     ImportResponse,
     ImportSettings,
@@ -60,9 +60,7 @@ async def create_import(
     sheet = await asyncio.to_thread(
         lambda: read_sheet(content.read(), list_known_headers(definition))
     )
-    settings = ImportSettings(
-        column_mapping=await asyncio.to_thread(suggest_column_mapping, definition, sheet)
-    )
+    settings = await _suggest_settings(definition, sheet)
     analysis = await _analyze_with_records(
         ListContext(session, membership, project_id), definition, sheet, settings
     )
@@ -129,14 +127,22 @@ async def commit_import(
 
 
 async def analyze_job(context: ListContext, *, storage: FileStorage, job: ImportJob) -> Analysis:
+    sheet = await _load_sheet(
+        context.session, storage=storage, job=job, code_page=job.settings.code_page
+    )
     definition = RECORD_DEFINITIONS[job.record_type]
+    return await _analyze_with_records(context, definition, sheet, job.settings)
+
+
+async def _load_sheet(
+    session: AsyncSession, *, storage: FileStorage, job: ImportJob, code_page: CodePage | None
+) -> Sheet:
     file = await get_record(
-        context.session, FileAsset, workspace_id=job.workspace_id, record_id=job.file_id
+        session, FileAsset, workspace_id=job.workspace_id, record_id=job.file_id
     )
     content = await read_file_content(storage, file=file)
-    sheet = await asyncio.to_thread(read_sheet, content, list_known_headers(definition))
-    check_column_mapping(definition, sheet, job.settings.column_mapping)
-    return await _analyze_with_records(context, definition, sheet, job.settings)
+    known_headers = list_known_headers(RECORD_DEFINITIONS[job.record_type])
+    return await asyncio.to_thread(read_sheet, content, known_headers, code_page)
 
 
 async def _apply_settings(
@@ -148,27 +154,32 @@ async def _apply_settings(
     request: ImportSettings,
 ) -> None:
     settings = job.settings.model_copy(update=request.get_changes())
-    if settings.model_dump() != job.settings.model_dump():
-        job.settings = settings
-        context = ListContext(session, membership, job.project_id)
-        job.preview = (await analyze_job(context, storage=storage, job=job)).preview
+    if settings.model_dump() == job.settings.model_dump():
+        return
+    definition = RECORD_DEFINITIONS[job.record_type]
+    sheet = await _load_sheet(session, storage=storage, job=job, code_page=settings.code_page)
+    # Another code page can rename the columns that the earlier choices refer to.
+    if sheet.column_names != [column.name for column in job.preview.columns]:
+        suggested_settings = await _suggest_settings(definition, sheet)
+        settings = suggested_settings.model_copy(update=request.get_changes())
+    check_column_mapping(definition, sheet, settings.column_mapping)
+    context = ListContext(session, membership, job.project_id)
+    analysis = await _analyze_with_records(context, definition, sheet, settings)
+    job.settings, job.preview = settings, analysis.preview
+
+
+async def _suggest_settings(definition: RecordDefinition, sheet: Sheet) -> ImportSettings:
+    return ImportSettings(
+        column_mapping=await asyncio.to_thread(suggest_column_mapping, definition, sheet)
+    )
 
 
 async def _analyze_with_records(
     context: ListContext, definition: RecordDefinition, sheet: Sheet, settings: ImportSettings
 ) -> Analysis:
     fields = await load_fields(definition, context)
-    records = definition.select_records(context).order_by(None).subquery()
-    key_statement: Select[*tuple[Any, ...]] = Select(
-        *(records.c[name] for name in definition.key_names)
+    parsed_sheet = await asyncio.to_thread(
+        parse_sheet, sheet, definition=definition, fields=fields, settings=settings
     )
-    key_rows = (await context.session.exec(key_statement)).all()
-    return await asyncio.to_thread(
-        lambda: analyze_sheet(
-            sheet,
-            definition=definition,
-            fields=fields,
-            settings=settings,
-            existing_keys=Counter(map(build_record_key, key_rows)),
-        )
-    )
+    matches = await find_matches(context, definition, parsed_sheet.valid_rows)
+    return await asyncio.to_thread(analyze_sheet, parsed_sheet, matches)

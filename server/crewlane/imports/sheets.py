@@ -9,10 +9,10 @@ from statistics import median_high
 from typing import Any
 from zipfile import ZipFile
 
-import charset_normalizer
-
 from crewlane.imports.cells import Cell, convert_workbook_value, normalize_label, unescape_cell
+from crewlane.imports.encodings import decode_text
 from crewlane.imports.errors import ImportLimitError, UnreadableFileError
+from crewlane.imports.schemas import CodePage, CodePageQuestion
 from crewlane.imports.workbooks import enumerate_calculated_rows, open_workbook
 
 MAX_ROW_COUNT = 50_000
@@ -22,7 +22,6 @@ MAX_UNPACKED_BYTES = 100 * 1024 * 1024
 MAX_COLUMN_NAME_LENGTH = 200
 HEADER_SEARCH_ROW_COUNT = 30
 DELIMITERS = ",;\t|"
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 ZIP_SIGNATURE = b"PK\x03\x04"
 
 
@@ -45,6 +44,7 @@ class Sheet:
     header: SheetRow
     column_names: list[str]
     rows: list[SheetRow]
+    code_page_question: CodePageQuestion | None
 
     def get_column(self, name: str | None) -> list[Cell]:
         if name is None:
@@ -57,10 +57,15 @@ class Sheet:
         return next((str(cell) for row in self.rows if (cell := row.get_cell(index)) != ""), "")
 
 
-def read_sheet(content: bytes, known_headers: Collection[str]) -> Sheet:
+def read_sheet(
+    content: bytes, known_headers: Collection[str], code_page: CodePage | None = None
+) -> Sheet:
     """Of a workbook's worksheets or a text's delimiters, take the one with the best header."""
-    read_rows = _read_workbook if content.startswith(ZIP_SIGNATURE) else _read_text
-    rows = read_rows(content, known_headers)
+    if content.startswith(ZIP_SIGNATURE):
+        rows, code_page_question = _read_workbook(content, known_headers), None
+    else:
+        text, code_page_question = decode_text(content, code_page)
+        rows = _read_text(text, known_headers)
     _score, header_index = _find_header(rows, known_headers)
     if header_index + 1 >= len(rows):
         raise UnreadableFileError(
@@ -69,14 +74,12 @@ def read_sheet(content: bytes, known_headers: Collection[str]) -> Sheet:
         )
     header, *data_rows = rows[header_index:]
     _check_limit(len(data_rows), MAX_ROW_COUNT, "rows")
-    return Sheet(header, _name_columns(header), data_rows)
+    return Sheet(header, _name_columns(header), data_rows, code_page_question)
 
 
-def _read_text(content: bytes, known_headers: Collection[str]) -> list[SheetRow]:
-    decoding = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=10).best()
-    text = str(decoding)
-    if decoding is None or "\x00" in text:
-        raise UnreadableFileError(f"content is no text in encodings={ENCODINGS}")
+def _read_text(text: str, known_headers: Collection[str]) -> list[SheetRow]:
+    if "\x00" in text:
+        raise UnreadableFileError("text contains NUL")
 
     def iterate_rows(delimiter: str, *, is_strict: bool) -> Iterator[SheetRow]:
         reader = csv.reader(

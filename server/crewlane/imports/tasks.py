@@ -1,5 +1,5 @@
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import structlog
 from sqlmodel import col, delete, func, select, update
@@ -11,7 +11,8 @@ from crewlane.core.errors import ApplicationError
 from crewlane.events.models import EventType
 from crewlane.events.service import record_event
 from crewlane.imports.access import require_import_permission
-from crewlane.imports.definitions import ListContext
+from crewlane.imports.definitions import ListContext, RecordDefinition
+from crewlane.imports.matching import RecordKey, ValidRow, save_imported_keys
 from crewlane.imports.models import ImportJob
 from crewlane.imports.record_types import RECORD_DEFINITIONS
 from crewlane.imports.schemas import ImportStatus
@@ -83,13 +84,16 @@ async def _import_records(runtime: Runtime, session: AsyncSession, job: ImportJo
     definition = RECORD_DEFINITIONS[job.record_type]
     context = ListContext(session, membership, job.project_id)
     analysis = await analyze_job(context, storage=runtime.services.file_storage, job=job)
-    for offset in range(0, len(analysis.new_records), INSERT_BATCH_SIZE):
+    for offset in range(0, len(analysis.new_rows), INSERT_BATCH_SIZE):
         await _publish_state(runtime, job.workspace_id, job.id, imported_count=offset)
-        await definition.insert_records(
-            context, analysis.new_records[offset : offset + INSERT_BATCH_SIZE]
+        await _insert_batch(
+            context, definition, analysis.new_rows[offset : offset + INSERT_BATCH_SIZE]
         )
+    await save_imported_keys(
+        context, analysis.matches.by_current_key - analysis.matches.by_imported_key
+    )
     job.status = ImportStatus.COMPLETED
-    job.imported_count = len(analysis.new_records)
+    job.imported_count = len(analysis.new_rows)
     job.preview = analysis.preview
     for event_type in definition.event_types:
         record_event(
@@ -105,6 +109,18 @@ async def _import_records(runtime: Runtime, session: AsyncSession, job: ImportJo
         workspace_id=job.workspace_id,
         record_id=job.id,
         user_ids=[job.created_by],
+    )
+
+
+async def _insert_batch(
+    context: ListContext, definition: RecordDefinition, rows: list[ValidRow]
+) -> None:
+    rows_by_id = {uuid4(): row for row in rows}
+    await definition.insert_records(
+        context, [{**row.values, "id": record_id} for record_id, row in rows_by_id.items()]
+    )
+    await save_imported_keys(
+        context, (RecordKey(row.key_hash, record_id) for record_id, row in rows_by_id.items())
     )
 
 

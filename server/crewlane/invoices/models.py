@@ -55,6 +55,13 @@ class Invoice(WorkspaceRecord, table=True):
         CheckConstraint("(status = 'draft') = (number IS NULL)", name="number"),
         Index(None, "workspace_id", "issue_date", "created_at", "id"),
         Index(None, "workspace_id", "status", "issue_date", "created_at", "id"),
+        Index(
+            "ix_invoices_balances",
+            "workspace_id",
+            "status",
+            "due_date",
+            postgresql_include=["total", "paid_amount"],
+        ),
         Index(None, "workspace_id", "customer_id"),
         Index(None, "workspace_id", "logo_file_id"),
         Index(

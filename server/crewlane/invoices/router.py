@@ -163,6 +163,19 @@ async def deliver_invoice(
     )
 
 
+@router.post("/invoices/{invoice_id}/undo-delivery")
+async def undo_invoice_delivery(
+    invoice_id: UUID,
+    membership: CurrentMembership,
+    session: WorkspaceSession,
+    runtime: CurrentRuntime,
+) -> InvoiceResponse:
+    invoice = await delivery.undo_delivery(session, membership=membership, invoice_id=invoice_id)
+    return await queries.build_invoice_response(
+        session, settings=runtime.settings, membership=membership, invoice=invoice
+    )
+
+
 @router.get("/invoices/{invoice_id}/pdf", response_class=Response, responses=PDF_RESPONSES)
 async def download_invoice_pdf(
     invoice_id: UUID,

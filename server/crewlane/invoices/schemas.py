@@ -11,6 +11,8 @@ from crewlane.invoices.models import InvoiceStatus, PaymentMethod
 
 
 class InvoiceCreate(CustomerChoice):
+    # Becomes the id, so that a repeated request returns the first record.
+    client_id: UUID | None = None
     lines: Lines
     issue_date: CalendarDate
     due_date: CalendarDate

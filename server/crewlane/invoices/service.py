@@ -1,6 +1,6 @@
 """Drafting, issuing and voiding."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -12,6 +12,7 @@ from crewlane.billing.service import build_seller, get_billing_profile
 from crewlane.billing.stock import check_line_items, commit_stock, release_stock
 from crewlane.core.money import calculate_totals
 from crewlane.core.permissions import Permission
+from crewlane.core.records import insert_record_once
 from crewlane.customers.access import get_customer
 from crewlane.customers.service import resolve_customer
 from crewlane.events.models import EventType
@@ -34,6 +35,7 @@ async def create_invoice(
     require_permission(membership, Permission.WRITE_INVOICES)
     customer = await resolve_customer(session, membership=membership, choice=request)
     invoice = Invoice(
+        id=request.client_id or uuid4(),
         workspace_id=membership.workspace_id,
         customer_id=customer.id,
         customer_name=customer.name,
@@ -45,7 +47,7 @@ async def create_invoice(
         terms=request.terms,
     )
     await _check_draft(session, invoice=invoice)
-    session.add(invoice)
+    invoice = await insert_record_once(session, invoice)
     record_invoice_change(session, invoice=invoice)
     return invoice
 

@@ -14,6 +14,8 @@ LeadNotes = Annotated[Text, Field(max_length=4000)]
 
 
 class LeadCreate(ApiModel):
+    # Becomes the id, so that a repeated request returns the first record.
+    client_id: UUID | None = None
     name: PartyName
     company: OptionalName = ""
     email: Email | None = None

@@ -1,10 +1,11 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.chat.access import get_message
 from crewlane.core.clock import get_current_time
 from crewlane.core.permissions import Permission
+from crewlane.core.records import insert_record_once
 from crewlane.events.models import EventType
 from crewlane.events.service import record_event
 from crewlane.leads.access import check_owner, get_lead_for_update
@@ -18,7 +19,9 @@ async def create_lead(
     session: AsyncSession, *, membership: Membership, request: LeadCreate
 ) -> Lead:
     require_permission(membership, Permission.WRITE_SALES)
-    lead = Lead(**dict(request), workspace_id=membership.workspace_id)
+    lead = Lead(
+        **dict(request), id=request.client_id or uuid4(), workspace_id=membership.workspace_id
+    )
     lead.owner_id = request.owner_id or membership.user_id
     await check_owner(session, membership=membership, owner_id=lead.owner_id)
     if request.source_message_id:
@@ -26,7 +29,7 @@ async def create_lead(
             session, membership=membership, message_id=request.source_message_id
         )
         lead.source_channel_id = message.channel_id
-    session.add(lead)
+    lead = await insert_record_once(session, lead)
     record_lead_change(session, lead=lead)
     return lead
 

@@ -14,6 +14,8 @@ from crewlane.signing.schemas import SigningRequestResponse
 class QuotationCreate(CustomerChoice):
     """The customer defaults to the deal's."""
 
+    # Becomes the id, so that a repeated request returns the first record.
+    client_id: UUID | None = None
     deal_id: UUID
     lines: Lines
     valid_until: CalendarDate

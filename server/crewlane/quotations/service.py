@@ -1,13 +1,14 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.billing.models import BillingDocumentKind
-from crewlane.billing.numbering import allocate_number
+from crewlane.billing.numbering import allocate_number, release_last_number
 from crewlane.billing.stock import check_line_items
 from crewlane.core.money import calculate_totals
 from crewlane.core.permissions import Permission
+from crewlane.core.records import insert_record_once
 from crewlane.customers.service import resolve_customer
 from crewlane.deals.access import get_deal_for_update
 from crewlane.events.models import EventType
@@ -32,6 +33,7 @@ async def create_quotation(
         customer = await resolve_customer(session, membership=membership, choice=request)
         customer_id, customer_name = customer.id, customer.name
     quotation = Quotation(
+        id=request.client_id or uuid4(),
         workspace_id=deal.workspace_id,
         deal_id=deal.id,
         customer_id=customer_id,
@@ -44,7 +46,7 @@ async def create_quotation(
         valid_until=request.valid_until,
         terms=request.terms,
     )
-    session.add(quotation)
+    quotation = await _insert_numbered_quotation(session, quotation=quotation)
     record_quotation_change(session, quotation=quotation)
     return quotation
 
@@ -103,3 +105,12 @@ def record_quotation_change(session: AsyncSession, *, quotation: Quotation) -> N
         parent_id=quotation.deal_id,
         permission=Permission.READ_SALES,
     )
+
+
+async def _insert_numbered_quotation(session: AsyncSession, *, quotation: Quotation) -> Quotation:
+    stored_quotation = await insert_record_once(session, quotation)
+    if stored_quotation.number != quotation.number:
+        await release_last_number(
+            session, BillingDocumentKind.QUOTATION, workspace_id=quotation.workspace_id
+        )
+    return stored_quotation

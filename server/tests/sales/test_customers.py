@@ -35,6 +35,13 @@ async def test_search_ignores_case_and_accents(admin):
     assert [customer["name"] for customer in customers] == ["Café Nord"]
 
 
+async def test_search_finds_an_edited_contact(admin):
+    customer = await create_customer(admin)
+    read_json(await admin.patch(f"/customers/{customer['id']}", json={"contactName": "Dana Kerr"}))
+
+    assert len(await admin.list_items("/customers", query="kerr")) == 1
+
+
 async def test_percent_sign_in_a_search_is_text(admin):
     await create_customer(admin)
 

@@ -102,6 +102,7 @@ async def test_writing_invoices_and_payments(admin, client, role):
         ),
         await client.post(f"{path}/payment-link"),
         await client.post(f"{path}/deliver"),
+        await client.post(f"{path}/undo-delivery"),
     ]
 
     assert_access(responses, is_allowed=role in {"sales", "finance"})

@@ -34,6 +34,11 @@ async def get_stock_levels(client, item):
     return current_item["quantity"], current_item["availableQuantity"]
 
 
+async def create_delivered_invoice(client, lines):
+    invoice = await create_issued_invoice(client, lines=lines)
+    return read_json(await post_invoice_action(client, invoice, "deliver"))
+
+
 async def test_sent_quotation_and_draft_invoice_commit_nothing(admin, item, lines):
     await create_sent_quotation(admin, lines=lines)
     await create_invoice(admin, lines=lines)
@@ -84,6 +89,41 @@ async def test_parallel_deliveries_deduct_the_stock_once(admin, item, lines):
     await asyncio.gather(*(post_invoice_action(admin, invoice, "deliver") for _ in range(2)))
 
     assert await get_stock_levels(admin, item) == (6, 6)
+
+
+async def test_undone_delivery_is_back_in_stock_and_committed(admin, item, lines):
+    invoice = await create_delivered_invoice(admin, lines)
+
+    read_json(await post_invoice_action(admin, invoice, "undo-delivery"))
+
+    assert await get_stock_levels(admin, item) == (10, 6)
+
+
+async def test_parallel_undos_restore_the_stock_once(admin, item, lines):
+    invoice = await create_delivered_invoice(admin, lines)
+
+    await asyncio.gather(*(post_invoice_action(admin, invoice, "undo-delivery") for _ in range(2)))
+
+    assert await get_stock_levels(admin, item) == (10, 6)
+
+
+async def test_undone_delivery_of_a_void_invoice_commits_nothing(admin, item, lines):
+    invoice = await create_delivered_invoice(admin, lines)
+    read_json(await post_invoice_action(admin, invoice, "void"))
+
+    read_json(await post_invoice_action(admin, invoice, "undo-delivery"))
+
+    assert await get_stock_levels(admin, item) == (10, 10)
+
+
+async def test_deleting_the_draft_invoice_of_a_lost_deal_releases_the_stock(admin, item, lines):
+    quotation = await create_signed_quotation(admin, lines=lines)
+    invoice = await convert_quotation(admin, quotation)
+    read_json(await admin.patch(f"/deals/{quotation['dealId']}", json={"stage": "lost"}))
+
+    read_json(await admin.delete(f"/invoices/{invoice['id']}"))
+
+    assert await get_stock_levels(admin, item) == (10, 10)
 
 
 async def test_short_delivery_names_the_item_and_changes_nothing(admin, item, lines):

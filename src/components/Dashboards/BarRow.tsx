@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { type ColorName, layout, sizes } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import AppText from '../Common/AppText';
 import ProgressBar from '../Common/ProgressBar';
 
@@ -15,6 +16,7 @@ interface BarRowProps {
 }
 
 export default function BarRow({ label, value, fraction, color, onPress }: BarRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role={onPress ? 'button' : undefined}
@@ -22,7 +24,7 @@ export default function BarRow({ label, value, fraction, color, onPress }: BarRo
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && onPress && layout.pressed]}
     >
-      <View style={layout.spreadRow}>
+      <View style={[layout.spreadRow, isLargeText && styles.wrappedTexts]}>
         <AppText numberOfLines={1} style={layout.shrink}>
           {label}
         </AppText>
@@ -38,5 +40,6 @@ export default function BarRow({ label, value, fraction, color, onPress }: BarRo
 }
 
 const styles = StyleSheet.create({
+  wrappedTexts: { flexWrap: 'wrap', rowGap: 0 },
   row: { justifyContent: 'center', gap: 6, minHeight: sizes.minTouchTarget },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { ProjectOutput } from '../../api/generated';
-import { colors, layout, radius, spacing } from '../../config/theme';
+import { colors, layout, MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { abbreviateCycleName } from '../../utils/figures';
 import { formatCount } from '../../utils/text';
@@ -45,7 +45,12 @@ export default function CycleChart({
                 { height: (barHeight * doneTicketCount) / maxCount },
               ]}
             />
-            <AppText variant="micro" color="textMuted" numberOfLines={1}>
+            <AppText
+              variant="micro"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {abbreviateCycleName(name)}
             </AppText>
           </Pressable>
@@ -57,7 +62,13 @@ export default function CycleChart({
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
+  column: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    minWidth: sizes.minTouchTarget,
+  },
   bar: {
     width: '68%',
     maxWidth: 40,

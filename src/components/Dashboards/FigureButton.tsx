@@ -37,5 +37,10 @@ export default function FigureButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, gap: spacing.xxs, minHeight: sizes.minTouchTarget },
+  button: {
+    flexShrink: 1,
+    gap: spacing.xxs,
+    minWidth: sizes.minTouchTarget,
+    minHeight: sizes.minTouchTarget,
+  },
 });

@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { FigureRow } from '../../api/generated';
-import { spacing } from '../../config/theme';
 import { useFormatMoney } from '../../hooks/Common/useFormatMoney';
 import { useOpenRecord } from '../../hooks/Common/useOpenRecord';
 import { formatShortDate } from '../../utils/dates';
 import { DEAL_STAGE_BADGES } from '../../utils/salesLabels';
 import { joinDetails } from '../../utils/text';
-import AppText from '../Common/AppText';
-import ListRow from '../Common/ListRow';
-import StatusBadge from '../Common/StatusBadge';
+import AmountRow from '../Sales/AmountRow';
 
 interface FigureRecordRowProps {
   row: FigureRow;
@@ -21,25 +17,16 @@ export default function FigureRecordRow({ row, dateLabel }: FigureRecordRowProps
   const formatMoney = useFormatMoney();
   const openRecord = useOpenRecord();
   return (
-    <ListRow
+    <AmountRow
       title={row.title}
       subtitle={joinDetails(
         row.detail,
         dateLabel && `${dateLabel} ${formatShortDate(row.date)}`,
         row.reorderLevel !== null && `Reorder at ${row.reorderLevel.toLocaleString()}`,
       )}
-      trailing={
-        <View style={styles.values}>
-          <AppText variant="bodyStrong" isTabular>
-            {row.amount ? formatMoney(row.amount) : row.quantity?.toLocaleString()}
-          </AppText>
-          {row.stage && <StatusBadge {...DEAL_STAGE_BADGES[row.stage]} />}
-        </View>
-      }
-      hasChevron
+      amount={row.amount ? formatMoney(row.amount) : (row.quantity?.toLocaleString() ?? '')}
+      badge={row.stage ? DEAL_STAGE_BADGES[row.stage] : undefined}
       onPress={() => openRecord(row)}
     />
   );
 }
-
-const styles = StyleSheet.create({ values: { alignItems: 'flex-end', gap: spacing.xxs } });

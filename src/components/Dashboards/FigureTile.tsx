@@ -30,7 +30,7 @@ export default function FigureTile({
         </AppText>
         <Icon name="chevron-right" size={18} color="textMuted" />
       </View>
-      <AppText variant="title" color={color} isTabular>
+      <AppText variant="title" color={color} isTabular numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
       {(detail || !change) && (

@@ -9,6 +9,7 @@ import { dashboardStyles } from './styles/dashboardStyles';
 import SummaryCard from './SummaryCard';
 import SummaryFigure from './SummaryFigure';
 import { layout } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { type DashboardProps, useFormatRoundedMoney } from '../../hooks/Dashboards/useDashboard';
 import { describeWins, getCountChange } from '../../utils/figures';
 import { formatWinRate } from '../../utils/salesLabels';
@@ -18,6 +19,7 @@ export default function ManagementDashboard({
   dashboard,
   period,
 }: DashboardProps<'management'>): ReactNode {
+  const isLargeText = useIsLargeText();
   const formatMoney = useFormatRoundedMoney();
   const {
     winRate,
@@ -41,7 +43,7 @@ export default function ManagementDashboard({
               period={period}
               value={formatWinRate(winRate)}
               caption={describeWins(dashboard)}
-              align="right"
+              align={isLargeText ? undefined : 'right'}
             />
             <RateRing rate={winRate ?? 0} />
           </View>
@@ -96,4 +98,4 @@ export default function ManagementDashboard({
   );
 }
 
-const styles = StyleSheet.create({ cycleChart: { width: '54%' } });
+const styles = StyleSheet.create({ cycleChart: { flexGrow: 1 } });

@@ -1,15 +1,14 @@
-import { type ReactNode, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import LegendItem from './LegendItem';
 import type { MonthAmounts } from '../../api/generated';
-import { colors, radius, spacing } from '../../config/theme';
+import { colors, MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '../../config/theme';
 import { useFormatRoundedMoney } from '../../hooks/Dashboards/useDashboard';
 import { formatMonthName } from '../../utils/periods';
 import AppText from '../Common/AppText';
 
 const CHART_HEIGHT = 132;
-const MAX_NAMED_MONTH_COUNT = 6;
 const SERIES = [
   { field: 'invoicedAmount', label: 'invoiced', color: 'chartMuted' },
   { field: 'paidAmount', label: 'paid', color: 'success' },
@@ -21,6 +20,7 @@ interface MonthlyChartProps {
 
 export default function MonthlyChart({ months }: MonthlyChartProps): ReactNode {
   const formatMoney = useFormatRoundedMoney();
+  const scrollView = useRef<ScrollView>(null);
   const [pressedMonth, setPressedMonth] = useState<string>();
   const selectedMonth = months.find(({ month }) => month === pressedMonth) ?? months.at(-1);
   const maxAmount = Math.max(
@@ -31,7 +31,14 @@ export default function MonthlyChart({ months }: MonthlyChartProps): ReactNode {
     `${formatMoney(month[field])} ${label}`;
   return (
     <>
-      <View style={styles.columns}>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        persistentScrollbar
+        style={styles.chart}
+        contentContainerStyle={styles.columns}
+        onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
+      >
         {months.map((month) => {
           const name = formatMonthName(month.month);
           const isSelected = month === selectedMonth;
@@ -63,13 +70,14 @@ export default function MonthlyChart({ months }: MonthlyChartProps): ReactNode {
                 color={isSelected ? 'textPrimary' : 'textMuted'}
                 align="center"
                 numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
-                {months.length > MAX_NAMED_MONTH_COUNT ? name[0] : name}
+                {name}
               </AppText>
             </Pressable>
           );
         })}
-      </View>
+      </ScrollView>
       <View style={styles.legend}>
         {selectedMonth &&
           SERIES.map((series) => (
@@ -85,10 +93,12 @@ export default function MonthlyChart({ months }: MonthlyChartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row' },
+  chart: { marginHorizontal: -spacing.xs },
+  columns: { flexGrow: 1 },
   column: {
     flex: 1,
     gap: 6,
+    minWidth: sizes.minTouchTarget,
     paddingHorizontal: 3,
     paddingVertical: spacing.sm,
     borderRadius: radius.md,

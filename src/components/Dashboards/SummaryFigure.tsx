@@ -20,7 +20,14 @@ export default function SummaryFigure({
 }: SummaryFigureProps): ReactNode {
   return (
     <FigureButton {...buttonProps}>
-      <AppText variant="title" color={color} align={align} isTabular>
+      <AppText
+        variant="title"
+        color={color}
+        align={align}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {buttonProps.value}
       </AppText>
       <AppText variant="caption" color="textMuted" align={align}>

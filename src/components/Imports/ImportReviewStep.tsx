@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import CodePageQuestion from './CodePageQuestion';
 import FieldQuestions from './FieldQuestions';
 import ImportSummary from './ImportSummary';
 import MappingRow from './MappingRow';
@@ -38,6 +39,7 @@ export default function ImportReviewStep({ job, flow }: ImportReviewStepProps): 
         />
       )}
       <ImportSummary job={job} onChangeFile={flow.isSaving ? undefined : flow.discardFile} />
+      {job.codePageQuestion && <CodePageQuestion question={job.codePageQuestion} flow={flow} />}
       {job.fields.map((field) => (
         <FieldQuestions key={field.name} job={job} field={field} flow={flow} />
       ))}

@@ -45,7 +45,7 @@ export default function ImportSummary({ job, onChangeFile }: ImportSummaryProps)
       {job.blockingMessage === null && (
         <View style={styles.counts}>
           {counts.map(([label, count, color]) => (
-            <View key={label} accessible aria-label={`${label}: ${count}`} style={layout.fill}>
+            <View key={label} accessible aria-label={`${label}: ${count}`} style={styles.count}>
               <AppText variant="title" color={count > 0 ? color : 'textMuted'} isTabular>
                 {count.toLocaleString()}
               </AppText>
@@ -61,8 +61,10 @@ export default function ImportSummary({ job, onChangeFile }: ImportSummaryProps)
 }
 
 const styles = StyleSheet.create({
+  count: { flexGrow: 1, minWidth: '28%' },
   counts: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     marginTop: spacing.xs,
     paddingTop: spacing.md,

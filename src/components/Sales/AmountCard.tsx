@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, layout, spacing } from '../../config/theme';
 import { useFormatMoney } from '../../hooks/Common/useFormatMoney';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import StatusBadge, { type StatusBadgeProps } from '../Common/StatusBadge';
@@ -27,10 +28,11 @@ export default function AmountCard({
   children,
 }: AmountCardProps): ReactNode {
   const formattedAmount = useFormatMoney()(amount);
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <View>
-        <View style={layout.spreadRow}>
+        <View style={styles.wrappingRow}>
           <AppText variant="label" color="textMuted">
             {label}
           </AppText>
@@ -46,17 +48,16 @@ export default function AmountCard({
         </AppText>
       </View>
       {children}
-      {facts && <View style={styles.facts}>{facts}</View>}
+      {facts && (
+        <View style={[isLargeText ? layout.stack : styles.wrappingRow, styles.facts]}>{facts}</View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  wrappingRow: { ...layout.spreadRow, flexWrap: 'wrap' },
   facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
     marginTop: spacing.xs,
     paddingTop: spacing.md,
     borderTopWidth: 1,

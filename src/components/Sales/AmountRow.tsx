@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, layout } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import AppText from '../Common/AppText';
 import PressableRow from '../Common/PressableRow';
 import StatusBadge, { type StatusBadgeProps } from '../Common/StatusBadge';
+
+const MAX_INLINE_AMOUNT_LENGTH = 15;
 
 interface AmountRowProps {
   title: string;
@@ -18,7 +21,7 @@ interface AmountRowProps {
   onPress?: () => void;
 }
 
-/** The row of a deal, quotation, invoice, line item or payment. */
+/** A row with an amount and, optionally, a status. */
 export default function AmountRow({
   title,
   titleLineCount = 1,
@@ -29,6 +32,21 @@ export default function AmountRow({
   leading,
   onPress,
 }: AmountRowProps): ReactNode {
+  const isStacked = useIsLargeText() || amount.length > MAX_INLINE_AMOUNT_LENGTH;
+  const figures = (
+    <View style={isStacked ? [layout.spreadRow, styles.stackedFigures] : styles.inlineFigures}>
+      <AppText
+        variant="bodyStrong"
+        color={amountColor}
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {amount}
+      </AppText>
+      {badge && <StatusBadge {...badge} />}
+    </View>
+  );
   return (
     <PressableRow
       accessible
@@ -37,36 +55,23 @@ export default function AmountRow({
       onPress={onPress}
     >
       {leading}
-      <View style={[layout.fill, styles.column]}>
+      <View style={styles.titles}>
         <AppText variant="bodyMedium" numberOfLines={titleLineCount}>
           {title}
         </AppText>
         <AppText variant="label" color="textMuted" numberOfLines={2}>
           {subtitle}
         </AppText>
+        {isStacked && figures}
       </View>
-      <View style={[styles.column, styles.figures]}>
-        <AppText
-          variant="bodyStrong"
-          color={amountColor}
-          isTabular
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
-          {amount}
-        </AppText>
-        {badge && (
-          <View style={layout.row}>
-            <StatusBadge {...badge} />
-          </View>
-        )}
-      </View>
+      {!isStacked && figures}
     </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 64, paddingVertical: 10 },
-  column: { gap: 3 },
-  figures: { alignItems: 'flex-end', maxWidth: '62%' },
+  titles: { flex: 1, gap: 3 },
+  inlineFigures: { alignItems: 'flex-end', gap: 3 },
+  stackedFigures: { flexWrap: 'wrap' },
 });

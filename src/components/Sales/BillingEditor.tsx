@@ -7,6 +7,7 @@ import LiveTotals from './LiveTotals';
 import SendPrompt from './SendPrompt';
 import { layout, spacing } from '../../config/theme';
 import type { ApiForm } from '../../hooks/Common/useApiForm';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import type { DraftActions } from '../../hooks/Sales/useBillingForm';
 import { useSendPrompt } from '../../hooks/Sales/useSendPrompt';
 import Button from '../Common/Button';
@@ -34,6 +35,7 @@ export default function BillingEditor<Input extends FieldValues, Output>({
   children,
   ...screenProps
 }: BillingEditorProps<Input, Output>): ReactNode {
+  const isLargeText = useIsLargeText();
   const prompt = useSendPrompt(form.submitForm, { needsConfirmation: Boolean(confirmation) });
 
   async function handleSubmit(): Promise<void> {
@@ -53,7 +55,7 @@ export default function BillingEditor<Input extends FieldValues, Output>({
         isPadded={false}
         headerActions={
           <>
-            {badge && (
+            {badge && !isLargeText && (
               <View>
                 <StatusBadge {...badge} />
               </View>

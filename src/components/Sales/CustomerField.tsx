@@ -5,11 +5,10 @@ import CustomerPicker from './CustomerPicker';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import type { CustomerChoice } from '../../hooks/Sales/useCustomers';
 import BottomSheet from '../Common/BottomSheet';
-import type { FieldProps } from '../Common/Field';
 import PickerField from '../Common/PickerField';
 
 /** The `customerId` and `customerName` fields of the surrounding `FormProvider`. */
-export default function CustomerField({ style }: Pick<FieldProps, 'style'>): ReactNode {
+export default function CustomerField(): ReactNode {
   const { setValue } = useFormContext<CustomerChoice>();
   const {
     field: { value, onChange },
@@ -30,7 +29,6 @@ export default function CustomerField({ style }: Pick<FieldProps, 'style'>): Rea
         valueLabel={value || undefined}
         placeholder="Choose or add"
         error={fieldState.error?.message}
-        style={style}
         onPress={sheet.open}
       />
       <BottomSheet title="Customer" isTall isOpen={sheet.isOpen} onClose={sheet.close}>

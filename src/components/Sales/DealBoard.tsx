@@ -53,7 +53,7 @@ export default function DealBoard(): ReactNode {
           <EmptyState
             illustration={<ListIllustration icon="tag-outline" />}
             title="No deals yet"
-            message="Follow each sale from prospect to won, and see what your pipeline is worth."
+            message="Follow each sale from prospect to won, and see what it’s worth."
             action={addAction && { ...addAction, icon: 'plus' }}
             secondaryAction={importAction}
           />

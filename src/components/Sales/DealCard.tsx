@@ -17,7 +17,7 @@ export default function DealCard({ deal }: DealCardProps): ReactNode {
   const badge = getDealCardBadge(deal, useWorkspaceToday());
   return (
     <PipelineCardContent title={deal.title} subtitle={deal.customerName} ownerId={deal.ownerId}>
-      <AppText variant="headline" isTabular>
+      <AppText variant="headline" isTabular numberOfLines={1} adjustsFontSizeToFit>
         {formatAmount(deal.value)}
       </AppText>
       {badge && <StatusBadge {...badge} />}

@@ -45,7 +45,7 @@ export default function DealOverview({ deal }: DealOverviewProps): ReactNode {
         <AppText role="heading" variant="title" selectable>
           {deal.title}
         </AppText>
-        <AppText variant="title" color="accentText">
+        <AppText variant="title" color="accentText" numberOfLines={1} adjustsFontSizeToFit>
           {formatAmount(deal.value)}
         </AppText>
       </View>

@@ -26,7 +26,9 @@ export default function DealPicker({ onSelect }: DealPickerProps): ReactNode {
         query={deals}
         rows={deals.data}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <DealRow deal={item} onPress={() => onSelect(item)} />}
+        renderItem={({ item }) => (
+          <DealRow deal={item} showsCustomer onPress={() => onSelect(item)} />
+        )}
         emptyState={
           <AppText color="textMuted" align="center" style={layout.screenContent}>
             {searchText

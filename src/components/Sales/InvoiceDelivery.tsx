@@ -4,6 +4,7 @@ import StatusCard from './StatusCard';
 import { getErrorMessage } from '../../api/errors';
 import type { InvoiceResponse } from '../../api/generated';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
+import { useHasPermission } from '../../hooks/Common/useSession';
 import { useDeliverInvoice } from '../../hooks/Sales/useInvoices';
 import { playHaptic } from '../../services/feedback';
 import { formatDateTime } from '../../utils/dates';
@@ -18,6 +19,7 @@ interface InvoiceDeliveryProps {
 
 /** Shown for an issued invoice that has stock items. */
 export default function InvoiceDelivery({ invoice }: InvoiceDeliveryProps): ReactNode {
+  const canWrite = useHasPermission('write_invoices');
   const dialog = useDisclosure();
   // A list of short items is too long for a toast, so the error stays in the card.
   const delivery = useDeliverInvoice(invoice.id, () => playHaptic('error'));
@@ -39,19 +41,21 @@ export default function InvoiceDelivery({ invoice }: InvoiceDeliveryProps): Reac
       icon="truck-outline"
       color="accentText"
       title="Not delivered yet"
-      message="Its stock is set aside until you deliver."
+      message="Its stock is set aside until it’s delivered."
     >
       <FieldError message={delivery.error ? getErrorMessage(delivery.error) : undefined} />
-      <Button
-        label="Mark as delivered"
-        variant="secondary"
-        isLoading={delivery.isPending}
-        onPress={dialog.open}
-      />
+      {canWrite && (
+        <Button
+          label="Mark as delivered"
+          variant="secondary"
+          isLoading={delivery.isPending}
+          onPress={dialog.open}
+        />
+      )}
       <ConfirmDialog
         isOpen={dialog.isOpen}
         title="Mark as delivered?"
-        message="The items are deducted from inventory. This can’t be undone."
+        message="The items are deducted from inventory."
         confirmLabel="Deduct stock"
         onConfirm={delivery.mutate}
         onClose={dialog.close}

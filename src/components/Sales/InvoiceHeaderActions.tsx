@@ -7,6 +7,7 @@ import { useHasPermission } from '../../hooks/Common/useSession';
 import {
   useDeleteInvoice,
   useDeletePaymentLink,
+  useUndoInvoiceDelivery,
   useVoidInvoice,
 } from '../../hooks/Sales/useInvoices';
 import { useSharePdf } from '../../hooks/Sales/useSharePdf';
@@ -32,6 +33,7 @@ export default function InvoiceHeaderActions({ invoice }: InvoiceHeaderActionsPr
   const { sharePdf, isPreparing } = useSharePdf(`/api/invoices/${id}/pdf`, title);
   const voiding = useVoidInvoice(id);
   const deletion = useDeleteInvoice(id);
+  const deliveryUndo = useUndoInvoiceDelivery(id);
   const linkDeletion = useDeletePaymentLink(id);
   const openMailForm = (kind: MailKind): void =>
     navigation.navigate('CustomerMail', {
@@ -56,6 +58,16 @@ export default function InvoiceHeaderActions({ invoice }: InvoiceHeaderActionsPr
       label: 'Duplicate',
       icon: 'content-copy',
       onPress: () => navigation.navigate('InvoiceForm', { source: invoice }),
+    },
+    invoice.deliveredAt !== null && {
+      label: 'Undo delivery',
+      icon: 'undo-variant',
+      confirmation: {
+        title: 'Undo the delivery?',
+        message: 'Its items go back into inventory.',
+        confirmLabel: 'Undo',
+      },
+      onPress: deliveryUndo.mutate,
     },
     invoice.paymentLinkUrl !== null && {
       label: 'Turn off payment link',

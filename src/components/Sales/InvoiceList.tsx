@@ -6,6 +6,7 @@ import InvoiceRow from './InvoiceRow';
 import LabeledValue from './LabeledValue';
 import { summaryStyles } from './styles/summaryStyles';
 import type { ListInvoicesParams } from '../../api/generated';
+import { layout } from '../../config/theme';
 import { useAppNavigation } from '../../hooks/Common/useAppNavigation';
 import { useFormatMoney } from '../../hooks/Common/useFormatMoney';
 import { useHasPermission } from '../../hooks/Common/useSession';
@@ -18,7 +19,7 @@ export default function InvoiceList(): ReactNode {
   const canWrite = useHasPermission('write_invoices');
   const formatAmount = useFormatMoney();
   const filtering = useListFiltering();
-  const { data: receivables } = useReceivables();
+  const { data: receivables, isLoadingError } = useReceivables();
   const filters: ListFilter<ListInvoicesParams>[] = [
     { label: 'All', params: {} },
     { label: 'Unpaid', params: { status: OPEN_INVOICE_STATUSES }, count: receivables?.openCount },
@@ -38,20 +39,24 @@ export default function InvoiceList(): ReactNode {
       filters={filters}
       filtering={filtering}
       summary={
-        <View style={[summaryStyles.summary, summaryStyles.figures]}>
-          <LabeledValue
-            label="Unpaid"
-            value={receivables ? formatAmount(receivables.openBalance) : '–'}
-            isLarge
-          />
-          <LabeledValue
-            label="Overdue"
-            value={receivables ? formatAmount(receivables.overdueBalance) : '–'}
-            color={receivables?.overdueCount ? 'danger' : undefined}
-            align="right"
-            isLarge
-          />
-        </View>
+        !isLoadingError && (
+          <View style={[summaryStyles.summary, layout.spreadRow]}>
+            <LabeledValue
+              label="Unpaid"
+              value={receivables ? formatAmount(receivables.openBalance) : '–'}
+              isLarge
+              style={layout.fill}
+            />
+            <LabeledValue
+              label="Overdue"
+              value={receivables ? formatAmount(receivables.overdueBalance) : '–'}
+              color={receivables?.overdueCount ? 'danger' : undefined}
+              align="right"
+              isLarge
+              style={layout.fill}
+            />
+          </View>
+        )
       }
       emptyContent={{
         icon: 'receipt-text-outline',

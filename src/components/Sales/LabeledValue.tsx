@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type ColorName, layout, spacing } from '../../config/theme';
+import { type ColorName, layout, MAX_BAR_FONT_SCALE, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import AppText from '../Common/AppText';
 
 interface LabeledValueProps {
@@ -10,6 +11,7 @@ interface LabeledValueProps {
   color?: ColorName;
   align?: 'right';
   isLarge?: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress?: () => void;
 }
 
@@ -19,29 +21,35 @@ export default function LabeledValue({
   color,
   align,
   isLarge,
+  style,
   onPress,
 }: LabeledValueProps): ReactNode {
+  // With large text, `AmountCard` gives each of its values a row.
+  const textAlign = useIsLargeText() && !isLarge ? undefined : align;
+  const maxFontScale = isLarge ? MAX_BAR_FONT_SCALE : undefined;
   return (
     <Pressable
       role={onPress && 'button'}
       aria-label={`${label}: ${value}`}
       hitSlop={spacing.sm}
-      style={({ pressed }) => [
-        styles.fact,
-        align && styles.rightAligned,
-        pressed && onPress && layout.pressed,
-      ]}
+      style={({ pressed }) => [styles.fact, style, pressed && onPress && layout.pressed]}
       onPress={onPress}
     >
-      <AppText variant="caption" color="textMuted" align={align}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        align={textAlign}
+        maxFontSizeMultiplier={maxFontScale}
+      >
         {label}
       </AppText>
       <AppText
         variant={isLarge ? 'title' : 'bodyMedium'}
         color={onPress ? 'accentText' : color}
-        align={align}
+        align={textAlign}
+        maxFontSizeMultiplier={maxFontScale}
         numberOfLines={1}
-        adjustsFontSizeToFit
+        adjustsFontSizeToFit={isLarge}
       >
         {value}
       </AppText>
@@ -50,6 +58,5 @@ export default function LabeledValue({
 }
 
 const styles = StyleSheet.create({
-  fact: { flexShrink: 1, gap: spacing.xxs },
-  rightAligned: { marginLeft: 'auto' },
+  fact: { gap: spacing.xxs },
 });

@@ -38,7 +38,7 @@ export default function LeadBoard(): ReactNode {
           <EmptyState
             illustration={<ListIllustration icon="account-plus-outline" />}
             title="No leads yet"
-            message="Keep track of people who might buy, and convert the promising ones into deals."
+            message="Track people who might buy, and convert them into deals."
             action={addAction && { ...addAction, icon: 'plus' }}
             secondaryAction={importAction}
           />

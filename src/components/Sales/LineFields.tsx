@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import FieldRow from './FieldRow';
 import StockAvailability from './StockAvailability';
 import TotalRow from './TotalRow';
 import { getNextFieldProps } from '../../config/inputs';
-import { colors, layout, spacing } from '../../config/theme';
+import { colors, layout, MAX_FONT_SCALE, spacing, typography } from '../../config/theme';
 import type { BillingValues } from '../../hooks/Sales/useBillingForm';
 import { calculateInputTotals } from '../../utils/lineInputs';
 import FieldError from '../Common/FieldError';
@@ -30,6 +31,8 @@ export default function LineFields({
   onRemove,
 }: LineFieldsProps): ReactNode {
   const { control, setFocus } = useFormContext<BillingValues>();
+  const labelHeight =
+    typography.label.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const path = `lines.${index}` as const;
   const line = useWatch({ control, name: path });
   const errors = useFormState({ control, name: path }).errors.lines?.[index];
@@ -58,7 +61,7 @@ export default function LineFields({
           onFocus={onFocus}
           {...getNextFieldProps(() => setFocus(`${path}.quantity`))}
         />
-        <View style={styles.removeButton}>
+        <View style={[styles.removeButton, { marginTop: labelHeight + spacing.sm }]}>
           <IconButton
             icon="trash-can-outline"
             label="Remove line item"
@@ -67,24 +70,17 @@ export default function LineFields({
           />
         </View>
       </View>
-      <View style={layout.fieldRow}>
+      <FieldRow weights={[1, 1.55, 1]}>
         <FormTextField
           {...getNumberProps('quantity')}
-          style={layout.fill}
           {...getNextFieldProps(() => setFocus(`${path}.unitPrice`))}
         />
         <FormAmountField
           {...getNumberProps('unitPrice')}
-          style={styles.price}
           {...getNextFieldProps(() => setFocus(`${path}.taxPct`))}
         />
-        <FormTextField
-          {...getNumberProps('taxPct')}
-          style={layout.fill}
-          placeholder="0"
-          returnKeyType="done"
-        />
-      </View>
+        <FormTextField {...getNumberProps('taxPct')} placeholder="0" returnKeyType="done" />
+      </FieldRow>
       {NUMBER_NAMES.map((name) => (
         <FieldError
           key={name}
@@ -100,6 +96,5 @@ export default function LineFields({
 const styles = StyleSheet.create({
   line: { gap: spacing.md, padding: spacing.lg, backgroundColor: colors.surfaceRaised },
   descriptionRow: { flexDirection: 'row', gap: spacing.xs },
-  removeButton: { marginTop: 26, marginRight: -10 },
-  price: { flex: 1.55 },
+  removeButton: { marginRight: -10 },
 });

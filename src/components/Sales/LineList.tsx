@@ -1,4 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import AmountRow from './AmountRow';
 import type { BillingDocument } from '../../api/generated';
@@ -35,8 +36,8 @@ export default function LineList({ document, children }: LineListProps): ReactNo
           <Divider />
         </Fragment>
       ))}
-      <PressableRow accessible>
-        <AppText variant="bodyStrong" style={layout.fill}>
+      <PressableRow accessible style={styles.total}>
+        <AppText variant="bodyStrong">
           Total
           {isPositiveAmount(tax) && (
             <AppText
@@ -61,3 +62,13 @@ export default function LineList({ document, children }: LineListProps): ReactNo
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  total: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: 3,
+    paddingVertical: 10,
+  },
+});

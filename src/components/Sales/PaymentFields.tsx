@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 
+import FieldRow from './FieldRow';
 import { layout } from '../../config/theme';
 import type { PaymentForm } from '../../hooks/Sales/usePayments';
 import { listLabelOptions, PAYMENT_METHODS } from '../../utils/salesLabels';
@@ -19,8 +20,8 @@ export default function PaymentFields({ form, amountHint }: PaymentFieldsProps):
   return (
     <View style={layout.screenContent}>
       <FormAmountField control={form.control} name="amount" label="Amount" hint={amountHint} />
-      <View style={layout.fieldRow}>
-        <FormDateField control={form.control} name="paidAt" label="Date" style={layout.fill} />
+      <FieldRow>
+        <FormDateField control={form.control} name="paidAt" label="Date" />
         <Controller
           control={form.control}
           name="method"
@@ -30,12 +31,11 @@ export default function PaymentFields({ form, amountHint }: PaymentFieldsProps):
               options={listLabelOptions(PAYMENT_METHODS)}
               value={field.value}
               error={fieldState.error?.message}
-              style={layout.fill}
               onChange={field.onChange}
             />
           )}
         />
-      </View>
+      </FieldRow>
       <FormTextField
         control={form.control}
         name="externalRef"

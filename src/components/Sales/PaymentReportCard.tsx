@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import FieldRow from './FieldRow';
 import StatusCard from './StatusCard';
 import type { PaymentReportResponse } from '../../api/generated';
-import { layout } from '../../config/theme';
 import { useFormatMoney } from '../../hooks/Common/useFormatMoney';
 import { useHasPermission } from '../../hooks/Common/useSession';
 import { useConfirmPaymentReport, useDismissPaymentReport } from '../../hooks/Sales/usePayments';
@@ -28,12 +27,11 @@ export default function PaymentReportCard({ report }: PaymentReportCardProps): R
       message={`${joinDetails(formatDateTime(report.createdAt), report.reference)}\nConfirm it once the money has arrived.`}
     >
       {canWrite && (
-        <View style={layout.fieldRow}>
+        <FieldRow>
           <Button
             label="Not received"
             variant="secondary"
             isLoading={dismissal.isPending}
-            style={layout.fill}
             onPress={dismissal.mutate}
           />
           <Button
@@ -41,10 +39,9 @@ export default function PaymentReportCard({ report }: PaymentReportCardProps): R
             accessibilityLabel="Confirm payment"
             variant="success"
             isLoading={confirmation.isPending}
-            style={layout.fill}
             onPress={confirmation.mutate}
           />
-        </View>
+        </FieldRow>
       )}
     </StatusCard>
   );

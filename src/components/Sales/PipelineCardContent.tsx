@@ -22,7 +22,7 @@ export default function PipelineCardContent({
   return (
     <>
       <View style={layout.row}>
-        <AppText variant="bodyMedium" numberOfLines={2} style={layout.fill}>
+        <AppText variant="bodyMedium" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         <MemberAvatar userId={ownerId} size={24} />
@@ -37,4 +37,7 @@ export default function PipelineCardContent({
   );
 }
 
-const styles = StyleSheet.create({ footer: { flexWrap: 'wrap', marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  title: { flex: 1, minWidth: 0 },
+  footer: { flexWrap: 'wrap', marginTop: spacing.sm },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import LabeledValue from './LabeledValue';
 import { summaryStyles } from './styles/summaryStyles';
 import type { DealPipeline } from '../../api/generated';
-import { colors, radius, spacing } from '../../config/theme';
+import { colors, layout, radius, spacing } from '../../config/theme';
 import { useFormatMoney } from '../../hooks/Common/useFormatMoney';
 import { calculateFraction } from '../../utils/money';
 import { DEAL_STAGE_BADGES, formatWinRate, OPEN_DEAL_STAGES } from '../../utils/salesLabels';
@@ -28,8 +28,13 @@ export default function PipelineSummary({
   const openColumns = pipeline.columns.filter(({ stage }) => OPEN_DEAL_STAGES.includes(stage));
   return (
     <View style={summaryStyles.summary}>
-      <View style={summaryStyles.figures}>
-        <LabeledValue label="Open pipeline" value={formatAmount(pipeline.openValue)} isLarge />
+      <View style={layout.spreadRow}>
+        <LabeledValue
+          label="Open pipeline"
+          value={formatAmount(pipeline.openValue)}
+          isLarge
+          style={layout.fill}
+        />
         <LabeledValue
           label={`Win rate, Q${pipeline.quarter}`}
           value={formatWinRate(pipeline.winRate)}
@@ -44,7 +49,7 @@ export default function PipelineSummary({
             const weight = isVisible ? 'semibold' : 'regular';
             const share = Math.max(calculateFraction(value, pipeline.openValue), MIN_STAGE_SHARE);
             return (
-              <View key={stage} accessible style={{ flex: share * 100 }}>
+              <View key={stage} accessible style={[styles.stage, { flex: share * 100 }]}>
                 <View style={[styles.bar, isVisible && styles.visibleBar]} />
                 <AppText
                   variant="caption"
@@ -68,6 +73,7 @@ export default function PipelineSummary({
 
 const styles = StyleSheet.create({
   stages: { flexDirection: 'row', gap: spacing.xs },
+  stage: { minWidth: '22%' },
   bar: {
     height: 6,
     marginBottom: spacing.sm,

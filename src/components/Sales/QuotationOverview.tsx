@@ -31,6 +31,7 @@ export default function QuotationOverview({ quotation }: QuotationOverviewProps)
               label="Deal"
               value={quotation.dealTitle}
               align="right"
+              style={layout.fill}
               onPress={() => navigation.navigate('DealDetail', { dealId: quotation.dealId })}
             />
           </>

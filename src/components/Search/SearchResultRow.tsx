@@ -2,23 +2,24 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import HighlightedText from './HighlightedText';
-import type { RecordType, SearchResult } from '../../api/generated';
-import { spacing } from '../../config/theme';
+import type { RecordType, SearchResult, TicketStatus } from '../../api/generated';
+import { colors, layout, radius, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import { useOpenRecord } from '../../hooks/Common/useOpenRecord';
 import { useResultText } from '../../hooks/Search/useSearch';
 import type { IconName } from '../../types/icons';
 import { hasMatch } from '../../utils/highlight';
 import { getResultBadge } from '../../utils/searchResults';
 import { joinDetails } from '../../utils/text';
+import StatusIcon from '../Board/StatusIcon';
 import FileIcon from '../Common/FileIcon';
 import IconTile from '../Common/IconTile';
 import MemberAvatar from '../Common/MemberAvatar';
 import PressableRow from '../Common/PressableRow';
 import StatusBadge from '../Common/StatusBadge';
 
-const ICONS: Record<Exclude<RecordType, 'document'>, IconName> = {
+const ICONS: Record<Exclude<RecordType, 'document' | 'ticket'>, IconName> = {
   message: 'message-text-outline',
-  ticket: 'view-column-outline',
   meeting: 'calendar-blank-outline',
   customer: 'domain',
   lead: 'account-outline',
@@ -37,6 +38,7 @@ function SearchResultRow({ result, query }: SearchResultRowProps): ReactNode {
   const { recordType, id, channelId, excerpt } = result;
   const openRecord = useOpenRecord();
   const { title, subtitle } = useResultText(result);
+  const isLargeText = useIsLargeText();
   const badge = getResultBadge(result);
   return (
     <PressableRow
@@ -50,15 +52,27 @@ function SearchResultRow({ result, query }: SearchResultRowProps): ReactNode {
         {!hasMatch(`${title} ${subtitle}`, query) && (
           <HighlightedText text={excerpt} query={query} variant="label" color="textSecondary" />
         )}
+        {badge && isLargeText && (
+          <View style={layout.row}>
+            <StatusBadge {...badge} />
+          </View>
+        )}
       </View>
-      {badge && <StatusBadge {...badge} />}
+      {badge && !isLargeText && <StatusBadge {...badge} />}
     </PressableRow>
   );
 }
 
 export default memo(SearchResultRow);
 
-function renderIcon({ recordType, title, userId }: SearchResult): ReactNode {
+function renderIcon({ recordType, title, status, userId }: SearchResult): ReactNode {
+  if (recordType === 'ticket') {
+    return (
+      <View style={[layout.center, styles.statusTile]}>
+        <StatusIcon status={status as TicketStatus} size={20} />
+      </View>
+    );
+  }
   if (recordType === 'document') {
     return <FileIcon fileName={title} />;
   }
@@ -69,4 +83,7 @@ function renderIcon({ recordType, title, userId }: SearchResult): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ lines: { flex: 1, gap: 1, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  statusTile: { width: 40, height: 40, borderRadius: radius.lg, backgroundColor: colors.surface },
+  lines: { flex: 1, gap: 1, paddingVertical: spacing.sm },
+});

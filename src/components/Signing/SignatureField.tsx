@@ -24,8 +24,8 @@ export default function SignatureField({
   const isDrawn = method === 'drawn';
   return (
     <View style={styles.field}>
-      <View style={layout.row}>
-        <AppText variant="label" weight="medium" color="textSecondary" style={layout.fill}>
+      <View style={styles.heading}>
+        <AppText variant="label" weight="medium" color="textSecondary" style={styles.label}>
           {isDrawn ? 'Draw your signature' : 'Your signature'}
         </AppText>
         <Button
@@ -60,6 +60,8 @@ export default function SignatureField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  label: { flexGrow: 1 },
   pad: {
     aspectRatio: SIGNATURE_ASPECT_RATIO,
     borderWidth: 1.5,

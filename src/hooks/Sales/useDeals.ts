@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { customerChoiceSchema } from './useCustomers';
+import { useIdempotentCreate } from './useIdempotentCreate';
 import { type Pipeline, type PipelineSource, usePipeline } from './usePipeline';
 import {
   createDeal,
@@ -20,6 +21,7 @@ import { createDealBody, updateDealBody } from '../../api/generated/requestSchem
 import type { SalesRoutes } from '../../types/routes/sales';
 import { pickChangedFields } from '../../utils/changedFields';
 import { amountSchema, formatDecimalInput } from '../../utils/decimalInput';
+import { normalizeAmount } from '../../utils/money';
 import { DEAL_STAGE_BADGES } from '../../utils/salesLabels';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
@@ -29,7 +31,7 @@ import type { PromptSubmission } from '../Common/usePromptForm';
 import { useCurrentUser } from '../Common/useSession';
 
 const dealSchema = createDealBody
-  .omit({ stage: true })
+  .omit({ clientId: true, stage: true })
   .extend({ ...customerChoiceSchema.shape, value: amountSchema, ownerId: z.string() });
 
 const dealPipelineSource: PipelineSource<DealSummary, DealPipeline> = {
@@ -67,6 +69,7 @@ export function useDealForm({ deal, customer }: SalesRoutes['DealForm'] = {}): S
 > {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
+  const createDealOnce = useIdempotentCreate(createDeal, updateDeal);
   const {
     title = '',
     ownerId = user.id,
@@ -87,7 +90,12 @@ export function useDealForm({ deal, customer }: SalesRoutes['DealForm'] = {}): S
       value: deal ? formatDecimalInput(deal.value, 2) : '',
     },
     mutationFn: (values) =>
-      deal ? updateDeal(deal.id, pickChangedFields(values, deal)) : createDeal(values),
+      deal
+        ? updateDeal(
+            deal.id,
+            pickChangedFields({ ...values, value: normalizeAmount(values.value) }, deal),
+          )
+        : createDealOnce(values),
     changes: ['deal.changed', 'customer.changed', 'quotation.changed'],
     successMessage: deal ? 'Deal saved' : 'Deal created',
     onSaved: ({ id }) =>

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { type BillingForm, billingSchema, useBillingForm } from './useBillingForm';
+import { useIdempotentCreate } from './useIdempotentCreate';
 import {
   convertQuotation,
   createInvoice,
@@ -16,6 +17,7 @@ import {
   listInvoices,
   type ListInvoicesParams,
   type Receivables,
+  undoInvoiceDelivery,
   updateInvoice,
   voidInvoice,
 } from '../../api/generated';
@@ -55,7 +57,7 @@ export function useInvoice(invoiceId: string): UseQueryResult<InvoiceResponse> {
   return useQuery({
     queryKey: ['invoice', invoiceId],
     queryFn: ({ signal }) => getInvoice(invoiceId, { signal }),
-    meta: { refreshOn: ['invoice.changed', 'customer.changed'], recordId: invoiceId },
+    meta: { refreshOn: ['invoice.changed', 'customer.changed'] },
   });
 }
 
@@ -65,6 +67,7 @@ export function useInvoiceForm({
 }: SalesRoutes['InvoiceForm'] = {}): BillingForm<typeof invoiceSchema> {
   const navigation = useAppNavigation();
   const cacheInvoice = useCacheInvoice();
+  const createInvoiceOnce = useIdempotentCreate(createInvoice, updateInvoice);
   const today = useWorkspaceToday();
   const { customerId = null, customerName = '', terms = '' } = source;
   const { issueDate = today, dueDate = getDefaultDeadline(today) } = invoiceId ? source : {};
@@ -81,7 +84,7 @@ export function useInvoiceForm({
     recordId: invoiceId,
     changes: ['invoice.changed', 'customer.changed', 'inventory.changed'],
     saveRecord: (values, draftId) =>
-      draftId ? updateInvoice(draftId, values) : createInvoice(values),
+      draftId ? updateInvoice(draftId, values) : createInvoiceOnce(values),
     finalizeRecord: issueInvoice,
     onSaved(invoice) {
       cacheInvoice(invoice);
@@ -122,6 +125,10 @@ export function useDeliverInvoice(
   return useInvoiceAction(() => deliverInvoice(invoiceId), 'Marked as delivered', onError);
 }
 
+export function useUndoInvoiceDelivery(invoiceId: string): InvoiceMutation {
+  return useInvoiceAction(() => undoInvoiceDelivery(invoiceId), 'Stock is back in inventory');
+}
+
 export function useCreatePaymentLink(invoiceId: string): InvoiceMutation {
   return useInvoiceAction(() => createPaymentLink(invoiceId));
 }
@@ -138,7 +145,7 @@ export function useDeleteInvoice(invoiceId: string): ApiMutation {
   const navigation = useAppNavigation();
   return useApiMutation({
     mutationFn: () => deleteInvoice(invoiceId),
-    changes: ['invoice.changed', 'quotation.changed'],
+    changes: ['invoice.changed', 'quotation.changed', 'inventory.changed'],
     successMessage: 'Draft deleted',
     onSuccess: navigation.goBack,
   });

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 
+import { useIdempotentCreate } from './useIdempotentCreate';
 import { type Pipeline, type PipelineSource, usePipeline } from './usePipeline';
 import {
   convertLead,
@@ -27,7 +28,7 @@ import { useAppNavigation } from '../Common/useAppNavigation';
 import { useCurrentUser } from '../Common/useSession';
 
 const leadSchema = createLeadBody
-  .omit({ stage: true, sourceMessageId: true })
+  .omit({ clientId: true, stage: true, sourceMessageId: true })
   .extend({ email: allowBlank(z.email()), ownerId: z.string() });
 const conversionSchema = createDealBody.pick({ title: true }).extend({ value: amountSchema });
 
@@ -57,6 +58,7 @@ export function useLeadForm({ lead, sourceMessage }: SalesRoutes['LeadForm'] = {
 > {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
+  const createLeadOnce = useIdempotentCreate(createLead, updateLead);
   const { name = '', company = '', email, phone = '', ownerId = user.id } = lead ?? {};
   return useApiForm({
     schema: leadSchema,
@@ -72,7 +74,7 @@ export function useLeadForm({ lead, sourceMessage }: SalesRoutes['LeadForm'] = {
     mutationFn: (values) =>
       lead
         ? updateLead(lead.id, pickChangedFields(values, lead))
-        : createLead({ ...values, sourceMessageId: sourceMessage?.id }),
+        : createLeadOnce({ ...values, sourceMessageId: sourceMessage?.id }),
     changes: ['lead.changed'],
     successMessage: lead ? 'Lead saved' : 'Lead added',
     onSaved: ({ id }) =>

@@ -17,9 +17,11 @@ import { recordPaymentBody, reversePaymentBody } from '../../api/generated/reque
 import { formatDecimalInput, positiveAmountSchema } from '../../utils/decimalInput';
 import { UserFacingError } from '../../utils/errors';
 import { allowBlank } from '../../utils/formSchemas';
+import { normalizeAmount, sumAmounts } from '../../utils/money';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
 import { useAppNavigation } from '../Common/useAppNavigation';
+import { useFormatMoney } from '../Common/useFormatMoney';
 import type { PromptSubmission } from '../Common/usePromptForm';
 import { useWorkspaceToday } from '../Common/useSession';
 import { useShowError } from '../Common/useShowError';
@@ -34,9 +36,9 @@ const paymentSchema = z.object({
 export type PaymentForm = SchemaForm<typeof paymentSchema>;
 
 export function useInvoicePaymentForm(invoice: InvoiceSummary): PaymentForm {
-  return usePaymentForm(formatDecimalInput(invoice.balance, 2), (payment) =>
-    recordPayment(invoice.id, payment),
-  );
+  return usePaymentForm(formatDecimalInput(invoice.balance, 2), async (payment) => [
+    await recordPayment(invoice.id, payment),
+  ]);
 }
 
 export function useCustomerPaymentForm(customerId: string, invoiceIds: string[]): PaymentForm {
@@ -44,7 +46,7 @@ export function useCustomerPaymentForm(customerId: string, invoiceIds: string[])
     if (invoiceIds.length === 0) {
       throw new UserFacingError('Choose at least one invoice.');
     }
-    await recordCustomerPayment(customerId, { ...payment, invoiceIds });
+    return (await recordCustomerPayment(customerId, { ...payment, invoiceIds })).items;
   });
 }
 
@@ -82,15 +84,24 @@ export function useDismissPaymentReport(reportId: string): ApiMutation {
 
 function usePaymentForm(
   amount: string,
-  savePayment: (payment: PaymentCreate) => Promise<unknown>,
+  savePayment: (payment: PaymentCreate) => Promise<PaymentResponse[]>,
 ): PaymentForm {
   const navigation = useAppNavigation();
+  const formatAmount = useFormatMoney();
   // One id for every attempt, so that a retry after a lost response records one payment.
   const [clientId] = useState(randomUUID);
   return useApiForm({
     schema: paymentSchema,
     defaultValues: { amount, paidAt: useWorkspaceToday(), method: undefined, externalRef: '' },
-    mutationFn: (values) => savePayment({ ...values, clientId }),
+    async mutationFn(values) {
+      const payments = await savePayment({ ...values, clientId });
+      const recordedAmount = sumAmounts(payments.map((payment) => payment.amount));
+      if (recordedAmount !== normalizeAmount(values.amount)) {
+        throw new UserFacingError(
+          `Your first try already recorded ${formatAmount(recordedAmount)}. Reverse it to change the amount.`,
+        );
+      }
+    },
     changes: ['invoice.changed'],
     successMessage: 'Payment recorded',
     onSaved: navigation.goBack,

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { type BillingForm, billingSchema, useBillingForm } from './useBillingForm';
+import { useIdempotentCreate } from './useIdempotentCreate';
 import {
   createQuotation,
   type DealResponse,
@@ -38,7 +39,7 @@ export function useQuotation(quotationId: string): UseQueryResult<QuotationRespo
   return useQuery({
     queryKey: ['quotation', quotationId],
     queryFn: ({ signal }) => getQuotation(quotationId, { signal }),
-    meta: { refreshOn: ['quotation.changed', 'customer.changed'], recordId: quotationId },
+    meta: { refreshOn: ['quotation.changed', 'customer.changed', 'deal.changed'] },
   });
 }
 
@@ -57,6 +58,7 @@ export function useQuotationForm({
 }: SalesRoutes['QuotationForm']): BillingForm<typeof quotationSchema> {
   const navigation = useAppNavigation();
   const cacheQuotation = useCacheQuotation();
+  const createQuotationOnce = useIdempotentCreate(createQuotation, updateQuotation);
   const today = useWorkspaceToday();
   const { dealId, customerId, customerName, terms = '' } = source;
   const { validUntil = getDefaultDeadline(today) } = quotationId ? source : {};
@@ -72,7 +74,7 @@ export function useQuotationForm({
     recordId: quotationId,
     changes: ['quotation.changed', 'customer.changed'],
     saveRecord: (values, draftId) =>
-      draftId ? updateQuotation(draftId, values) : createQuotation({ ...values, dealId }),
+      draftId ? updateQuotation(draftId, values) : createQuotationOnce({ ...values, dealId }),
     finalizeRecord: sendQuotation,
     onSaved(quotation) {
       cacheQuotation(quotation);

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import FormDateField from '../../components/Common/FormDateField';
 import BillingEditor from '../../components/Sales/BillingEditor';
 import CustomerField from '../../components/Sales/CustomerField';
+import FieldRow from '../../components/Sales/FieldRow';
 import { ISSUE_CONFIRMATION } from '../../components/Sales/SendPrompt';
-import { layout } from '../../config/theme';
 import { useInvoiceForm } from '../../hooks/Sales/useInvoices';
 import type { ScreenProps } from '../../types/routes';
 
@@ -19,15 +18,10 @@ export default function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>)
       confirmation={ISSUE_CONFIRMATION}
     >
       <CustomerField />
-      <View style={layout.fieldRow}>
-        <FormDateField
-          control={form.control}
-          name="issueDate"
-          label="Issue date"
-          style={layout.fill}
-        />
-        <FormDateField control={form.control} name="dueDate" label="Due date" style={layout.fill} />
-      </View>
+      <FieldRow>
+        <FormDateField control={form.control} name="issueDate" label="Issue date" />
+        <FormDateField control={form.control} name="dueDate" label="Due date" />
+      </FieldRow>
     </BillingEditor>
   );
 }

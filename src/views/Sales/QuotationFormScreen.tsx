@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { salesStyles } from './styles/salesStyles';
 import Banner from '../../components/Common/Banner';
 import FormDateField from '../../components/Common/FormDateField';
 import BillingEditor from '../../components/Sales/BillingEditor';
 import CustomerField from '../../components/Sales/CustomerField';
-import { layout } from '../../config/theme';
+import FieldRow from '../../components/Sales/FieldRow';
 import { useQuotationForm } from '../../hooks/Sales/useQuotations';
 import type { ScreenProps } from '../../types/routes';
 import { QUOTATION_STATUS_BADGES } from '../../utils/salesLabels';
@@ -31,15 +29,10 @@ export default function QuotationFormScreen({ route }: ScreenProps<'QuotationFor
           isInset
         />
       )}
-      <View style={layout.fieldRow}>
-        <CustomerField style={salesStyles.wideField} />
-        <FormDateField
-          control={form.control}
-          name="validUntil"
-          label="Valid until"
-          style={layout.fill}
-        />
-      </View>
+      <FieldRow weights={[1.5, 1]}>
+        <CustomerField />
+        <FormDateField control={form.control} name="validUntil" label="Valid until" />
+      </FieldRow>
     </BillingEditor>
   );
 }

@@ -4,10 +4,7 @@ import { fillField, openTab, pressControl, waitForTextToDisappear } from '../../
 import { createAdmin } from '../../support/api';
 import { createChannel, postMessage } from '../../support/chat';
 import { launchApp } from '../../support/phone';
-
-function createDeal(admin, title, value) {
-  return admin.callApi('POST', '/deals', { customerName: 'Alder Hotels', title, value });
-}
+import { createDeal } from '../../support/salesRecords';
 
 async function openDashboard(user) {
   await launchApp(user);
@@ -23,8 +20,8 @@ async function submitSearch(query) {
 describe('dashboards', () => {
   test('a figure opens the rows that add up to it', async () => {
     const admin = await createAdmin();
-    await createDeal(admin, 'Lobby', '100.00');
-    await createDeal(admin, 'Terrace', '250.00');
+    await createDeal(admin, { title: 'Lobby', value: '100.00' });
+    await createDeal(admin, { title: 'Terrace', value: '250.00' });
     await openDashboard(admin);
 
     await pressControl('Open pipeline: $350');
@@ -39,7 +36,7 @@ describe('dashboards', () => {
     await openDashboard(admin);
     await screen.findByRole('button', { name: 'Open pipeline: $0' });
 
-    await createDeal(admin, 'Lobby', '100.00');
+    await createDeal(admin, { title: 'Lobby', value: '100.00' });
 
     expect(await screen.findByRole('button', { name: 'Open pipeline: $100' })).toBeOnTheScreen();
   });
@@ -75,7 +72,7 @@ describe('search', () => {
   test('a filter leaves only its group', async () => {
     const admin = await createAdmin();
     await postMessage(admin, await createChannel(admin), 'Alder called');
-    await createDeal(admin, 'Lobby', '100.00');
+    await createDeal(admin, { title: 'Lobby', value: '100.00' });
     await launchApp(admin);
     await submitSearch('alder');
     await screen.findByText('Alder called');
@@ -83,6 +80,6 @@ describe('search', () => {
     await pressControl('Sales');
 
     await waitForTextToDisappear('Alder called');
-    expect(screen.getByRole('button', { name: /^Lobby · Deal/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Lobby · Deal/ })).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,7 @@
 from collections.abc import Sequence
 
+from sqlmodel import col
+
 from crewlane.billing.schemas import Address, PartyName, TaxNumber
 from crewlane.core.permissions import Permission
 from crewlane.customers.models import Customer, build_name_key
@@ -66,10 +68,12 @@ async def insert_customers(context: ListContext, records: Sequence[RecordValues]
 
 
 DEFINITION = RecordDefinition(
+    table=Customer,
     fields=FIELDS,
     header_prefixes=["customer", "company", "organization", "billing", "contact"],
     key_names=["name"],
     is_key_unique=True,
+    lookup_column=col(Customer.name_key),
     event_types=[EventType.CUSTOMER_CHANGED],
     select_records=lambda context: select_fields(Customer, FIELDS, context).order_by(
         Customer.name_key

@@ -137,10 +137,12 @@ async def _get_or_create_customers(context: ListContext, names: Sequence[str]) -
 
 
 DEFINITION = RecordDefinition(
+    table=Deal,
     fields=FIELDS,
     header_prefixes=["deal", "dealdeal", "opportunity"],
     key_names=["title", "customer_name", "value"],
     is_key_unique=False,
+    lookup_column=col(Deal.title),
     event_types=[EventType.DEAL_CHANGED, EventType.CUSTOMER_CHANGED],
     select_records=select_deals,
     insert_records=insert_deals,

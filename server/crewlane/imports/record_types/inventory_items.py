@@ -84,7 +84,6 @@ async def insert_items(context: ListContext, records: Sequence[RecordValues]) ->
         items.append(
             {
                 **record,
-                "id": uuid4(),
                 "category_id": category["id"],
                 "category_name": category["name"],
             }
@@ -127,10 +126,12 @@ async def _get_or_create_categories(
 
 
 DEFINITION = RecordDefinition(
+    table=InventoryItem,
     fields=FIELDS,
     header_prefixes=["item", "product", "variant"],
     key_names=["sku"],
     is_key_unique=True,
+    lookup_column=col(InventoryItem.sku),
     event_types=[EventType.INVENTORY_CHANGED],
     select_records=lambda context: select_fields(InventoryItem, FIELDS, context).order_by(
         InventoryItem.sku

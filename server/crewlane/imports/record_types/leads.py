@@ -63,10 +63,12 @@ async def insert_leads(context: ListContext, records: Sequence[RecordValues]) ->
 
 
 DEFINITION = RecordDefinition(
+    table=Lead,
     fields=FIELDS,
     header_prefixes=["lead", "contact", "person"],
     key_names=["name", "company", "email", "phone"],
     is_key_unique=False,
+    lookup_column=col(Lead.name),
     event_types=[EventType.LEAD_CHANGED],
     select_records=lambda context: select_fields(Lead, FIELDS, context).order_by(
         Lead.name, Lead.company

@@ -158,10 +158,12 @@ async def insert_tickets(context: ListContext, records: Sequence[RecordValues]) 
 
 
 DEFINITION = RecordDefinition(
+    table=Ticket,
     fields=FIELDS,
     header_prefixes=["ticket", "issue", "task", "card", "customfield"],
     key_names=["title", "description"],
     is_key_unique=False,
+    lookup_column=col(Ticket.title),
     event_types=[EventType.TICKET_CHANGED],
     select_records=select_tickets,
     insert_records=insert_tickets,

@@ -81,6 +81,10 @@ async def build_deliver_invoice_request(caller, foreign):
     return caller.build_request("POST", f"{await create_invoice_path(foreign)}/deliver")
 
 
+async def build_undo_invoice_delivery_request(caller, foreign):
+    return caller.build_request("POST", f"{await create_invoice_path(foreign)}/undo-delivery")
+
+
 async def build_download_invoice_pdf_request(caller, foreign):
     return caller.build_request("GET", f"{await create_invoice_path(foreign)}/pdf")
 

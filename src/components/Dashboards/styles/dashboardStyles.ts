@@ -9,6 +9,7 @@ export const dashboardStyles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
+    rowGap: spacing.sm,
   },
 });

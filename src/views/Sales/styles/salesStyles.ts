@@ -16,5 +16,4 @@ export const salesStyles = StyleSheet.create({
     columnGap: spacing.sm,
     marginTop: spacing.xs,
   },
-  wideField: { flex: 1.5 },
 });

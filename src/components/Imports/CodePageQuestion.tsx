@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import MappingRow from './MappingRow';
+import type { CodePageQuestion as Question } from '../../api/generated';
+import type { ImportFlow } from '../../hooks/Imports/useImport';
+import RowGroup from '../Common/RowGroup';
+
+interface CodePageQuestionProps {
+  question: Question;
+  flow: ImportFlow;
+}
+
+/** Offers one cell of the file as each code page decodes it. */
+export default function CodePageQuestion({
+  question: { answer, options },
+  flow,
+}: CodePageQuestionProps): ReactNode {
+  return (
+    <RowGroup
+      title="Which spelling is right?"
+      footnote="This file doesn’t say which alphabet it uses."
+    >
+      <MappingRow
+        title="Alphabet"
+        subtitle={options.find(({ value }) => value === answer)?.label}
+        options={options.map(({ value, label, example }) => ({
+          value,
+          label: example,
+          description: label,
+        }))}
+        value={answer ?? undefined}
+        isDisabled={flow.isSaving}
+        onChange={(codePage) => flow.changeSettings({ codePage })}
+      />
+    </RowGroup>
+  );
+}
