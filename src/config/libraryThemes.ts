@@ -26,23 +26,3 @@ export const navigationTheme: Theme = {
     notification: colors.accent,
   },
 };
-
-export const emojiPickerTheme = {
-  backdrop: colors.scrimSheet,
-  knob: colors.chartMuted,
-  container: colors.surface,
-  header: colors.textSecondary,
-  skinTonesContainer: colors.surfaceRaised,
-  category: {
-    icon: colors.textMuted,
-    iconActive: colors.accent,
-    container: colors.background,
-    containerActive: colors.accentSubtle,
-  },
-  search: {
-    background: colors.background,
-    text: colors.textPrimary,
-    placeholder: colors.textMuted,
-    icon: colors.textMuted,
-  },
-};

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import Button, { type ButtonProps } from './Button';
 import { layout, spacing } from '../../config/theme';
 import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
+
+// In less height, the illustration would push the action out of sight.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 360;
 
 interface EmptyStateProps {
   /** A drawing of 232 × 152, such as `ListIllustration`. */
@@ -23,12 +26,14 @@ export default function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const [height, setHeight] = useState(Infinity);
   return (
     <ScrollView
       contentContainerStyle={[layout.center, styles.content]}
       keyboardShouldPersistTaps="handled"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
-      {!isLargeText && (
+      {!isLargeText && height >= MIN_HEIGHT_FOR_ILLUSTRATION && (
         <View aria-hidden style={styles.illustration}>
           {illustration}
         </View>

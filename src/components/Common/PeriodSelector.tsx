@@ -13,6 +13,8 @@ import {
   spacing,
 } from '../../config/theme';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface PeriodSelectorProps {
   title: string;
   detail?: string;
@@ -53,7 +55,7 @@ export default function PeriodSelector({
           <AppText
             color="textMuted"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >{`  ${detail}`}</AppText>
+          >{`  ${detail.replaceAll(' ', NO_BREAK_SPACE)}`}</AppText>
         )}
       </AppText>
       <IconButton
