@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from crewlane.accounts.models import User
 from crewlane.core.errors import InvalidInputError, NotFoundError
 from crewlane.core.images import create_thumbnail
-from crewlane.files.cleanup import queue_storage_deletions
+from crewlane.files.cleanup import delete_content_unless_committed, queue_storage_deletions
 from crewlane.integrations.file_storage import FileStorage
 from crewlane.workspaces.models import Membership
 from crewlane.workspaces.service import record_member_change
@@ -36,9 +36,9 @@ async def save_avatar(
         )
     await delete_avatar(session, user=user)
     user.avatar_id = uuid4()
-    await asyncio.to_thread(
-        storage.save_file, _get_storage_key(user.avatar_id), BytesIO(thumbnail.jpeg_content)
-    )
+    storage_key = _get_storage_key(user.avatar_id)
+    await delete_content_unless_committed(session, storage_keys=[storage_key])
+    await asyncio.to_thread(storage.save_file, storage_key, BytesIO(thumbnail.jpeg_content))
 
 
 async def delete_avatar(session: AsyncSession, *, user: User) -> None:

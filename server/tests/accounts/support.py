@@ -41,7 +41,11 @@ async def read_mailed_code(api, email):
     return re.search(r"\b[A-Z0-9]{8}\b", mail.get_body(["plain"]).get_content())[0]
 
 
-async def upload_avatar(client):
+def create_photo():
     photo = BytesIO()
     Image.new("RGB", (800, 800)).save(photo, "PNG")
-    return read_json(await client.post("/account/avatar", files={"file": photo.getvalue()}))
+    return photo.getvalue()
+
+
+async def upload_avatar(client):
+    return read_json(await client.post("/account/avatar", files={"file": create_photo()}))

@@ -1,8 +1,18 @@
 from io import BytesIO
+from uuid import UUID
 
 from PIL import Image
 
-from tests.accounts.support import read_mailed_code, sign_up, upload_avatar
+from crewlane.accounts.models import User
+from crewlane.files.tasks import process_storage_deletions
+from crewlane.profiles.service import save_avatar
+from tests.accounts.support import (
+    advance_clock,
+    create_photo,
+    read_mailed_code,
+    sign_up,
+    upload_avatar,
+)
 from tests.support.api import generate_email, read_json
 
 
@@ -65,3 +75,21 @@ async def test_avatar_must_be_an_image(admin):
     response = await admin.post("/account/avatar", files={"file": b"<svg/>"})
 
     assert response.json()["fieldErrors"] == {"file": "Choose a JPEG or PNG photo."}
+
+
+async def test_worker_deletes_the_avatar_of_a_rolled_back_upload(api, admin, settings):
+    async with api.runtime.begin_unscoped_transaction() as session:
+        user = await session.get_one(User, UUID(admin.user_id))
+        await save_avatar(
+            session,
+            storage=api.runtime.services.file_storage,
+            user=user,
+            content=BytesIO(create_photo()),
+        )
+        avatar_path = settings.file_storage_directory / "avatars" / str(user.avatar_id)
+        await session.rollback()
+
+    with advance_clock(hours=2):
+        await process_storage_deletions(api.runtime)
+
+    assert not avatar_path.exists()
