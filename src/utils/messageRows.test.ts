@@ -53,3 +53,9 @@ test('an outbox entry whose message has arrived is not shown again', () => {
     describeRows({ messages: [message], pendingMessages: [{ clientId: message.clientId }] }),
   ).toEqual(['day', 'message']);
 });
+
+test('a channel’s first message follows its introduction', () => {
+  const messages = [createMessage(1, 'sam', '17T09:00')];
+
+  expect(describeRows({ messages, isChannelStart: true })).toEqual(['intro', 'day', 'message']);
+});

@@ -7,6 +7,12 @@ import { DEMO_PASSWORD, type Phone, type Scenarios } from '../Phone';
 const LONG_WORKSPACE_NAME = 'Northern Architectural Lighting and Fixtures International';
 const LONG_PERSON_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz';
 
+async function submitSignIn(phone: Phone): Promise<void> {
+  await phone.fillField('Email', 'maya@halden.example');
+  await phone.fillField('Password', DEMO_PASSWORD);
+  await phone.pressControl('Sign in');
+}
+
 async function openSetting(phone: Phone, name: string): Promise<void> {
   await phone.openTab('More');
   await phone.pressControl(name);
@@ -72,6 +78,20 @@ export const scenarios: Scenarios = {
     await phone.captureScreen('workspace-form');
     await phone.pressControl('Close');
     await phone.captureScreen('workspace-form-discard');
+  },
+
+  async pickerLoadStates(phone) {
+    await phone.captureLoadStates('picker', /api\/workspaces/, () => submitSignIn(phone));
+  },
+
+  async inviteLink(phone) {
+    await phone.openApp();
+    await phone.page.goto(`${phone.page.url()}&link=/invite/W6R3JFAE`);
+    await phone.waitForText('to join your team');
+    await phone.captureScreen('invite-link-signed-out');
+    await submitSignIn(phone);
+    await phone.waitForText('Accept this invite?');
+    await phone.captureScreen('invite-link');
   },
 
   async members(phone) {

@@ -1,16 +1,23 @@
-import type { ChannelPage } from '../../../src/api/generated';
-import type { Phone, Scenarios } from '../Phone';
+import type { ChannelPage, SessionResponse, WorkspacePage } from '../../../src/api/generated';
+import { DEMO_PASSWORD, type Phone, type Scenarios } from '../Phone';
 
-/** Joins as another device would. That participant stays until it times out. */
-async function joinProductHuddle(phone: Phone): Promise<void> {
-  const { items } = await phone.callApi<ChannelPage>('GET', '/channels');
-  const channelId = items.find(({ name }) => name === 'product')?.id;
-  await phone.callApi('POST', `/channels/${channelId}/huddle/participants`, {});
-}
-
+/** Joins the huddle of #product as `login` on another device, until that participant times out. */
 async function joinAs(phone: Phone, login: string): Promise<void> {
-  await phone.signIn(login);
-  await joinProductHuddle(phone);
+  const { items: workspaces } = await phone.callApi<WorkspacePage>('GET', '/workspaces');
+  const { items: channels } = await phone.callApi<ChannelPage>('GET', '/channels');
+  const { token } = await phone.callApi<SessionResponse>('POST', '/auth/sign-in', {
+    email: `${login}@halden.example`,
+    password: DEMO_PASSWORD,
+  });
+  const channelId = channels.find(({ name }) => name === 'product')?.id;
+  await phone.page.request.post(
+    `${phone.serverUrl}/api/channels/${channelId}/huddle/participants`,
+    {
+      data: {},
+      headers: { Authorization: `Bearer ${token}`, 'X-Workspace-Id': workspaces[0]?.id ?? '' },
+      failOnStatusCode: true,
+    },
+  );
 }
 
 async function signInWithout(phone: Phone, permission: 'camera' | 'microphone'): Promise<void> {
@@ -20,8 +27,8 @@ async function signInWithout(phone: Phone, permission: 'camera' | 'microphone'):
 
 export const scenarios: Scenarios = {
   async audioOnly(phone) {
-    await joinAs(phone, 'priya');
     await signInWithout(phone, 'camera');
+    await joinAs(phone, 'priya');
     await phone.waitForText('Live huddle');
     await phone.captureScreen('list');
     await phone.pressControl('product');
@@ -71,14 +78,14 @@ export const scenarios: Scenarios = {
   },
 
   async eightPeople(phone) {
+    await phone.signIn('maya');
     for (const login of ['jonas', 'sam', 'elena', 'tomas', 'priya']) {
       await joinAs(phone, login);
     }
-    await phone.signIn('maya');
     await phone.pressControl('Join huddle');
     await phone.waitForText('8 people');
     await phone.captureScreen('eight-people');
-    await joinProductHuddle(phone);
+    await joinAs(phone, 'maya');
     await phone.waitForText('no longer in the huddle');
     await phone.captureScreen('disconnected');
     await phone.pressControl('Rejoin');

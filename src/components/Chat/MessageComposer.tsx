@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import MentionComposer from './MentionComposer';
 import PickedFileList from './PickedFileList';
@@ -7,13 +8,13 @@ import type { ChannelResponse } from '../../api/generated';
 import { useGetChannelLabel } from '../../hooks/Chat/useChannels';
 import { useMessageComposer } from '../../hooks/Chat/useMessageComposer';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
-import { useIsLargeText } from '../../hooks/Common/useIsLargeText';
 import DiscardChangesGuard from '../Common/DiscardChangesGuard';
 import FileSourceSheet from '../Common/FileSourceSheet';
 import IconButton from '../Common/IconButton';
 
-// A longer placeholder would wrap on a small phone and make the empty input two lines high.
+// A longer placeholder would wrap and make the empty input two lines high.
 const MAX_PLACEHOLDER_LABEL_LENGTH = 12;
+const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 375;
 
 interface MessageComposerProps {
   channel: ChannelResponse;
@@ -31,10 +32,11 @@ export default function MessageComposer({
   const label = useGetChannelLabel()(channel);
   const fileSheet = useDisclosure();
   const hasFiles = composer.files.length > 0;
-  const isLargeText = useIsLargeText();
-  const threadPlaceholder = isLargeText ? 'Reply' : 'Reply in thread';
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER;
+  const threadPlaceholder = isNarrow ? 'Reply' : 'Reply in thread';
   const channelPlaceholder =
-    isLargeText || label.length > MAX_PLACEHOLDER_LABEL_LENGTH ? 'Message' : `Message ${label}`;
+    isNarrow || label.length > MAX_PLACEHOLDER_LABEL_LENGTH ? 'Message' : `Message ${label}`;
 
   return (
     <>

@@ -12,6 +12,7 @@ import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import Card from '../Common/Card';
 import { messageStyles } from './styles/messageStyles';
+import ButtonGroup from '../Common/ButtonGroup';
 
 interface MessageReportCardProps {
   report: MessageReportResponse;
@@ -45,13 +46,12 @@ export default function MessageReportCard({ report }: MessageReportCardProps): R
           color="textMuted"
         >{`${getMemberName(report.authorId)} wrote the message in a private conversation that you aren’t in.`}</AppText>
       )}
-      <View style={layout.fieldRow}>
+      <ButtonGroup>
         <Button
           label="Dismiss"
           variant="secondary"
           isLoading={dismissReport.isPending}
           onPress={() => dismissReport.mutate(report.id)}
-          style={layout.fill}
         />
         {message && (
           <Button
@@ -63,10 +63,9 @@ export default function MessageReportCard({ report }: MessageReportCardProps): R
                 messageId: message.id,
               })
             }
-            style={layout.fill}
           />
         )}
-      </View>
+      </ButtonGroup>
     </Card>
   );
 }

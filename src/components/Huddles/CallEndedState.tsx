@@ -22,7 +22,7 @@ interface CallEndedStateProps {
 
 export default function CallEndedState({ outcome, onClose }: CallEndedStateProps): ReactNode {
   const controller = useHuddleController();
-  const { channelId, errorMessage } = useHuddleStore();
+  const { errorMessage } = useHuddleStore();
   const { icon, title, actionLabel } = OUTCOMES[outcome];
   return (
     <EmptyState
@@ -32,9 +32,7 @@ export default function CallEndedState({ outcome, onClose }: CallEndedStateProps
         errorMessage ||
         'The connection dropped, you joined on another device, or the conversation was closed to you.'
       }
-      action={
-        channelId !== null && { label: actionLabel, onPress: () => controller.join(channelId) }
-      }
+      action={{ label: actionLabel, onPress: () => controller.rejoin() }}
       secondaryAction={{ label: 'Go back', onPress: onClose }}
     />
   );

@@ -30,16 +30,17 @@ export default function ParticipantGrid(): ReactNode {
     participants.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
 
+  const isCompact = height / rows.length < MIN_HEIGHT_PER_ROW;
   return (
     <ScrollView contentContainerStyle={styles.grid}>
       {rows.map((row, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View key={rowIndex} style={[styles.row, isCompact && styles.compactRow]}>
           {row.map((participant) => (
             <ParticipantTile
               key={participant.id}
               participant={participant}
               label={participant === ownParticipant ? 'You' : participant.displayName}
-              isCompact={height / rows.length < MIN_HEIGHT_PER_ROW}
+              isCompact={isCompact}
               isMirrored={participant === ownParticipant && cameraFacing === 'user'}
             />
           ))}
@@ -51,5 +52,6 @@ export default function ParticipantGrid(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, minHeight: 156 },
+  compactRow: { minHeight: 108 },
 });

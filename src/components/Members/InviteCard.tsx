@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { InviteResponse } from '../../api/generated';
-import { colors, layout, radius, spacing } from '../../config/theme';
+import { colors, radius, spacing } from '../../config/theme';
 import { useInviteSharing } from '../../hooks/Members/useInviteSharing';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
+import ButtonGroup from '../Common/ButtonGroup';
 import Card from '../Common/Card';
 
 interface InviteCardProps {
@@ -22,10 +23,10 @@ export default function InviteCard({ invite }: InviteCardProps): ReactNode {
           {invite.code}
         </AppText>
       </View>
-      <View style={layout.fieldRow}>
-        <Button label="Copy code" variant="secondary" onPress={copyCode} style={layout.fill} />
-        <Button label="Share link" variant="secondary" onPress={shareLink} style={layout.fill} />
-      </View>
+      <ButtonGroup>
+        <Button label="Copy code" variant="secondary" onPress={copyCode} />
+        <Button label="Share link" variant="secondary" onPress={shareLink} />
+      </ButtonGroup>
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
+import { useState } from 'react';
 
 import {
   acceptInvite,
@@ -11,6 +12,7 @@ import {
 } from '../../api/generated';
 import { acceptInviteBody, createWorkspaceBody } from '../../api/generated/requestSchemas';
 import { openWorkspace } from '../../stores/sessionStore';
+import { pickChangedFields } from '../../utils/changedFields';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
 import { useWorkspace } from '../Common/useSession';
@@ -32,10 +34,11 @@ export function useCreateWorkspaceForm(): WorkspaceForm {
 
 export function useEditWorkspaceForm(onSaved: () => void): WorkspaceForm {
   const { name, currency, timeZone } = useWorkspace();
+  const [initialValues] = useState({ name, currency, timeZone });
   return useApiForm({
     schema: createWorkspaceBody,
-    defaultValues: { name, currency, timeZone },
-    mutationFn: (values) => updateWorkspace(values),
+    defaultValues: initialValues,
+    mutationFn: (values) => updateWorkspace(pickChangedFields(values, initialValues)),
     changes: ['workspace.changed'],
     successMessage: 'Workspace saved',
     onSaved,

@@ -86,6 +86,15 @@ export class HuddleController {
     }
   }
 
+  /** Joins the same channel again, with the permissions as they are now. */
+  async rejoin(): Promise<void> {
+    const { channelId } = useHuddleStore.getState();
+    if (channelId) {
+      this.leave();
+      await this.join(channelId);
+    }
+  }
+
   leave(): void {
     this.endCall({});
   }

@@ -38,6 +38,17 @@ test('with the microphone denied, the user listens only and is told why', async 
   expect(mediaTransport.devices).toEqual(RELEASED_DEVICES);
 });
 
+test('a microphone allowed in the phone’s settings works after rejoining', async () => {
+  const { mediaTransport } = await launchInHuddle({ hasMicrophone: false, hasCamera: true });
+  await pressControl('Settings');
+  mediaTransport.requestPermissions = async () => ({ hasMicrophone: true, hasCamera: true });
+
+  await pressControl('Rejoin');
+
+  await screen.findByRole('button', { name: 'Mic on', disabled: false });
+  expect(mediaTransport.devices.isMicrophoneOpen).toBe(true);
+});
+
 test('muting from the minimised bar reaches the others', async () => {
   const { admin } = await launchInHuddle();
 
