@@ -1,4 +1,4 @@
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -53,13 +53,23 @@ async def create_action_item(
     session: AsyncSession, *, membership: Membership, meeting_id: UUID, request: ActionItemCreate
 ) -> ActionItemResponse:
     meeting = await get_writable_meeting(session, membership=membership, meeting_id=meeting_id)
+    item_id = uuid5(meeting_id, str(request.client_id or uuid4()))
+    items = {item.id: item for item in await list_action_items(session, meeting=meeting)}
+    if item_id in items:
+        return items[item_id]
     await _check_assignee(session, membership=membership, assignee_id=request.assignee_id)
-    if len(await list_action_items(session, meeting=meeting)) >= MAX_ACTION_ITEM_COUNT:
+    if len(items) >= MAX_ACTION_ITEM_COUNT:
         raise TooManyActionItemsError(
             f"meeting_id={meeting_id} has {MAX_ACTION_ITEM_COUNT} action items",
             message=f"A meeting can have up to {MAX_ACTION_ITEM_COUNT} action items.",
         )
-    item = ActionItem(workspace_id=meeting.workspace_id, meeting_id=meeting_id, **dict(request))
+    item = ActionItem(
+        id=item_id,
+        workspace_id=meeting.workspace_id,
+        meeting_id=meeting_id,
+        title=request.title,
+        assignee_id=request.assignee_id,
+    )
     return await _save_item(session, meeting=meeting, item=item)
 
 

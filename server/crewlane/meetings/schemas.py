@@ -76,6 +76,7 @@ class MeetingPage(Page[MeetingSummary]):
 
 
 class ActionItemCreate(ApiModel):
+    client_id: UUID | None = None
     title: TicketTitle
     assignee_id: UUID | None = None
 

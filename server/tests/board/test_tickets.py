@@ -103,6 +103,16 @@ async def test_late_edit_keeps_changes_to_other_fields(admin, member, ticket):
     )
 
 
+async def test_concurrent_cycle_changes_all_succeed(admin, project, ticket):
+    cycle = await create_cycle(admin, project)
+
+    responses = await asyncio.gather(
+        *(patch_ticket(admin, ticket, cycleId=cycle_id) for cycle_id in [cycle["id"], None] * 3)
+    )
+
+    assert {response.status_code for response in responses} == {200}
+
+
 async def test_resent_edit_does_not_overwrite_a_later_one(admin, member, ticket):
     client_id = str(uuid4())
     await update_ticket(admin, ticket, clientId=client_id, points=3)

@@ -134,6 +134,15 @@ async def test_edited_meeting_does_not_conflict_with_itself(admin, meeting):
     assert await list_booked_ids(admin, meeting, ignoredMeetingId=meeting["id"]) == set()
 
 
+async def test_resent_action_item_is_stored_once(admin, meeting):
+    client_id = str(uuid4())
+
+    for _ in range(2):
+        await create_action_item(admin, meeting, clientId=client_id)
+
+    assert len(read_json(await admin.get(f"/meetings/{meeting['id']}"))["actionItems"]) == 1
+
+
 async def test_converting_an_action_item_twice_creates_one_assigned_ticket(admin, member, meeting):
     project = await create_project(admin, key="CTL")
     item = await create_action_item(admin, meeting, assigneeId=member.user_id)

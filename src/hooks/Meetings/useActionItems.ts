@@ -1,3 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
 import {
   type ActionItemResponse,
   convertActionItem,
@@ -16,11 +19,14 @@ export function useActionItemForm({
   item,
 }: MeetingRoutes['ActionItemForm']): SchemaForm<typeof createActionItemBody> {
   const navigation = useAppNavigation();
+  const [clientId] = useState(randomUUID);
   return useApiForm({
     schema: createActionItemBody,
     defaultValues: { title: item?.title ?? '', assigneeId: item?.assigneeId ?? null },
     mutationFn: (values) =>
-      item ? updateActionItem(item.id, values) : createActionItem(meetingId, values),
+      item
+        ? updateActionItem(item.id, values)
+        : createActionItem(meetingId, { ...values, clientId }),
     changes: ['meeting.changed'],
     onSaved: () => navigation.goBack(),
   });
