@@ -127,7 +127,7 @@ export const scenarios: Scenarios = {
     const cycle = await phone.callApi<CycleResponse>('POST', `/projects/${id}/cycles`, {
       name: LONG_NAME.slice(0, 80),
       startDate: addDays(new Date(), -30).toISOString().slice(0, 10),
-      endDate: addDays(new Date(), -2).toISOString().slice(0, 10),
+      endDate: addDays(new Date(), 1).toISOString().slice(0, 10),
     });
     for (let index = 0; index < 50; index += 1) {
       await phone.callApi('POST', `/projects/${id}/tickets`, {
@@ -137,6 +137,9 @@ export const scenarios: Scenarios = {
         cycleId: cycle.id,
       });
     }
+    await phone.callApi('PATCH', `/cycles/${cycle.id}`, {
+      endDate: addDays(new Date(), -2).toISOString().slice(0, 10),
+    });
     await phone.openTab('Board');
     await phone.waitForText('50 unfinished tickets');
     await phone.captureScreen('carry-over');

@@ -64,8 +64,8 @@ export const scenarios: Scenarios = {
     await phone.captureScreen('trash-empty');
     await phone.pressControl('Back');
     await phone.pressControl('New folder');
-    await phone.fillField('Name', LONG_NAME);
     await phone.captureScreen('new-folder');
+    await phone.fillField('Name', LONG_NAME);
     await phone.pressControl('Create folder');
     await pickFiles(phone, 'Upload files', {
       'Showroom tour.mov': 26 * MEGABYTE,

@@ -50,7 +50,11 @@ export default function BurndownCard({ cycle, progress }: BurndownCardProps): Re
           </View>
         </>
       ) : (
-        <AppText color="textMuted">Give this cycle’s tickets an estimate to see the chart.</AppText>
+        <AppText color="textMuted">
+          {today > cycle.endDate
+            ? 'This cycle ended without any estimated tickets.'
+            : 'Give this cycle’s tickets an estimate to see the chart.'}
+        </AppText>
       )}
     </Card>
   );

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { useTicketTextForm } from '../../hooks/Board/useTicketForms';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import type { TicketData } from '../../types/board';
 import Button from '../Common/Button';
+import ButtonGroup from '../Common/ButtonGroup';
 import ConfirmDialog from '../Common/ConfirmDialog';
 import DiscardChangesGuard from '../Common/DiscardChangesGuard';
 import FormTextField from '../Common/FormTextField';
@@ -31,15 +32,14 @@ export default function TicketTextEditor({ ticket, onClose }: TicketTextEditorPr
       {ticket.description !== undefined && (
         <FormTextField control={form.control} name="description" label="Description" multiline />
       )}
-      <View style={layout.fieldRow}>
+      <ButtonGroup>
         <Button
           label="Cancel"
           variant="secondary"
           onPress={form.hasUnsavedChanges ? discardDialog.open : onClose}
-          style={layout.fill}
         />
-        <Button label="Save" onPress={form.submitForm} style={layout.fill} />
-      </View>
+        <Button label="Save" onPress={form.submitForm} />
+      </ButtonGroup>
       <ConfirmDialog
         isOpen={discardDialog.isOpen}
         title="Discard your changes?"

@@ -35,9 +35,7 @@ export default function FolderGrid({ folders }: FolderGridProps): ReactNode {
             <Card
               accessibilityLabel={`${folder.name}, ${describeFolderContents(folder)}`}
               style={styles.card}
-              onPress={() =>
-                navigation.isFocused() && navigation.push('Documents', { folderId: folder.id })
-              }
+              onPress={() => navigation.push('Documents', { folderId: folder.id })}
             >
               <Icon name="folder" size={28} color="accentText" />
               <View style={layout.fill}>

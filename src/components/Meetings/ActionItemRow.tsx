@@ -48,8 +48,7 @@ export default function ActionItemRow({
   const isDone = ticket ? ticket.status === 'done' : item.isDone;
   const rowProps: PressableRowProps = ticket
     ? {
-        onPress: () =>
-          navigation.isFocused() && navigation.push('TicketDetail', { ticketId: ticket.id }),
+        onPress: () => navigation.push('TicketDetail', { ticketId: ticket.id }),
       }
     : {
         role: 'checkbox',

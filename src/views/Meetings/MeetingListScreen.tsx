@@ -66,7 +66,7 @@ export default function MeetingListScreen(): ReactNode {
           />
         }
       />
-      {query.data?.length !== 0 && !query.isPending && <FloatingActionButton {...scheduleAction} />}
+      {Boolean(query.data?.length) && <FloatingActionButton {...scheduleAction} />}
     </Screen>
   );
 }
