@@ -72,7 +72,7 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Hexagon');
     await phone.captureScreen('item-long');
     await phone.page.getByText('History').scrollIntoViewIfNeeded();
-    await phone.page.getByText(/ after$/).scrollIntoViewIfNeeded();
+    await phone.page.getByText(/\d after/).scrollIntoViewIfNeeded();
     await phone.captureScreen('history-long');
   },
 
