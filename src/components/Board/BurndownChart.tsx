@@ -149,7 +149,8 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
 
 function getGridStep(totalPoints: number): number {
   const step = Math.ceil(totalPoints / GRID_INTERVAL_COUNT);
-  return step > 5 ? Math.ceil(step / 5) * 5 : step;
+  const multiple = step > 100 ? 50 : 5;
+  return step > 5 ? Math.ceil(step / multiple) * multiple : step;
 }
 
 const styles = StyleSheet.create({ chart: { aspectRatio: WIDTH / HEIGHT } });

@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: sizes.minTouchTarget,
     minHeight: 64,
+    paddingVertical: spacing.sm,
     borderRadius: radius.lg,
     backgroundColor: colors.background,
   },
