@@ -113,6 +113,9 @@ async def commit_import(
     job = await get_own_import(session, membership=membership, import_id=import_id, for_update=True)
     if job.status in STARTED_STATUSES:
         return job
+    # The app commits only after the user has chosen. Another client may rely on this default.
+    if job.preview.code_page_question and not (request.code_page or job.settings.code_page):
+        request = request.model_copy(update={"code_page": CodePage.WESTERN})
     await _apply_settings(session, membership=membership, storage=storage, job=job, request=request)
     if job.preview.blocking_message:
         raise ImportIncompleteError(
