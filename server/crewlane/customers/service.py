@@ -1,13 +1,14 @@
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from crewlane.core.constraints import flush_or_raise
 from crewlane.core.pagination import PageRequest, fetch_page
 from crewlane.core.permissions import Permission
 from crewlane.core.records import delete_unreferenced_record
+from crewlane.core.text_search import build_normalized_contains_condition
 from crewlane.customers.access import get_customer, get_customer_for_update
 from crewlane.customers.errors import (
     CustomerInUseError,
@@ -28,7 +29,7 @@ async def list_customers(
     require_permission(membership, Permission.READ_SALES)
     statement = select(Customer).where(
         Customer.workspace_id == membership.workspace_id,
-        *(func.strpos(SEARCH_TEXT, func.normalize_search_text(word)) > 0 for word in query.split()),
+        build_normalized_contains_condition(query, SEARCH_TEXT),
     )
     return CustomerPage.model_validate(
         await fetch_page(session, statement, page=page, order_by=[col(Customer.name_key)])

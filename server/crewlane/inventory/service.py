@@ -10,6 +10,7 @@ from crewlane.core.constraints import flush_or_raise
 from crewlane.core.errors import NotFoundError
 from crewlane.core.pagination import PageRequest, RowPage, fetch_page
 from crewlane.core.permissions import Permission
+from crewlane.core.text_search import build_normalized_contains_condition
 from crewlane.inventory.access import get_category, get_item_for_update
 from crewlane.inventory.errors import DuplicateSkuError
 from crewlane.inventory.events import notify_if_newly_low, record_inventory_change
@@ -136,11 +137,9 @@ async def _search_items(
     session: AsyncSession, conditions: list[ColumnElement[bool]], *, query: str, page: PageRequest
 ) -> InventoryItemPage:
     """Find the page in the list's index alone, and only then read its rows from the table."""
-    matches = select(*_LIST_ORDER).where(*conditions)
-    for word in query.split():
-        # As a subquery, the word is normalised once and not for each row.
-        normalized_word = select(func.normalize_search_text(word)).scalar_subquery()
-        matches = matches.where(func.strpos(ITEM_SEARCH_TEXT, normalized_word) > 0)
+    matches = select(*_LIST_ORDER).where(
+        *conditions, build_normalized_contains_condition(query, ITEM_SEARCH_TEXT)
+    )
     keys: RowPage[Any] = await fetch_page(session, matches, page=page, order_by=_LIST_ORDER)
     is_on_page = col(InventoryItem.id).in_([key.id for key in keys.items])
     rows = await session.exec(_ITEM_RESPONSES.where(*conditions, is_on_page).order_by(*_LIST_ORDER))

@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, Relationship, text
 
+from crewlane.chat.models import Message
 from crewlane.core.models import (
     WorkspaceRecord,
     WorkspaceRow,
@@ -55,7 +56,9 @@ class Ticket(WorkspaceRecord, table=True):
         create_record_foreign_key("project_id", "projects", on_delete="CASCADE"),
         create_record_foreign_key("cycle_id", "cycles", on_delete="SET NULL"),
         create_record_foreign_key("module_id", "modules", on_delete="SET NULL"),
-        create_record_foreign_key("source_message_id", "messages", on_delete="SET NULL"),
+        create_record_foreign_key(
+            "source_message_id", str(Message.__tablename__), on_delete="SET NULL"
+        ),
         create_member_foreign_key("assignee_id"),
         create_member_foreign_key("created_by"),
         UniqueConstraint("workspace_id", "project_id", "number"),
