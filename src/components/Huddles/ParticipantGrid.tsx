@@ -52,6 +52,6 @@ export default function ParticipantGrid(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm, minHeight: 156 },
+  row: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', gap: spacing.sm, minHeight: 156 },
   compactRow: { minHeight: 108 },
 });

@@ -33,7 +33,7 @@ export default function InviteCodeForm({ isInline }: InviteCodeFormProps): React
           isLabelHidden
           placeholder="Enter code"
           icon="key-outline"
-          error={undefined}
+          error={isInline ? errorMessage : undefined}
           isInvalid={Boolean(errorMessage)}
           {...inputPresets.code}
           returnKeyType="go"
@@ -47,7 +47,7 @@ export default function InviteCodeForm({ isInline }: InviteCodeFormProps): React
           onPress={form.submitForm}
         />
       </View>
-      <FieldError message={errorMessage} />
+      {!isInline && <FieldError message={errorMessage} />}
     </View>
   );
 }
