@@ -36,6 +36,9 @@ export const scenarios: Scenarios = {
     await phone.signUp();
     await openDashboard(phone);
     await phone.captureScreen('dashboard-empty');
+    await phone.pressControl('Invoiced');
+    await phone.captureScreen('dashboard-rows-empty');
+    await phone.pressControl('Back');
     await phone.callApi('POST', '/deals', {
       customerName: 'Alder',
       title: 'Tower',
@@ -57,6 +60,8 @@ export const scenarios: Scenarios = {
     });
     await phone.waitForText('Lobby pendants');
     await phone.captureScreen('search');
+    await phone.pressControl('Tickets');
+    await phone.captureScreen('search-tickets');
     await submitSearch(phone, 'zeppelin');
     await phone.waitForText('No results');
     await phone.captureScreen('search-empty');

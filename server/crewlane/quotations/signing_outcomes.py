@@ -32,7 +32,7 @@ class QuotationSubject:
         quotation = self._quotation
         if signing_request.status == SigningStatus.SIGNED:
             quotation.status = QuotationStatus.SIGNED
-            await _start_job(session, quotation=quotation, deal=self._deal)
+            await _apply_signature(session, quotation=quotation, deal=self._deal)
         elif signing_request.status == SigningStatus.DECLINED:
             quotation.status = QuotationStatus.DECLINED
         else:
@@ -50,7 +50,7 @@ async def lock_quotation_subject(
     return QuotationSubject(quotation, deal)
 
 
-async def _start_job(session: AsyncSession, *, quotation: Quotation, deal: Deal) -> None:
+async def _apply_signature(session: AsyncSession, *, quotation: Quotation, deal: Deal) -> None:
     set_deal_stage(deal, DealStage.WON)
     # A deal that nobody has valued is worth what was signed.
     deal.value = deal.value or quotation.total

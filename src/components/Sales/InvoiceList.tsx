@@ -19,7 +19,7 @@ export default function InvoiceList(): ReactNode {
   const canWrite = useHasPermission('write_invoices');
   const formatAmount = useFormatMoney();
   const filtering = useListFiltering();
-  const { data: receivables, isLoadingError } = useReceivables();
+  const { data: receivables, isLoadingError, refetch: refetchReceivables } = useReceivables();
   const filters: ListFilter<ListInvoicesParams>[] = [
     { label: 'All', params: {} },
     { label: 'Unpaid', params: { status: OPEN_INVOICE_STATUSES }, count: receivables?.openCount },
@@ -32,9 +32,15 @@ export default function InvoiceList(): ReactNode {
     ...filters[filtering.filterIndex]?.params,
     query: filtering.query,
   });
+
+  function refetchWithReceivables(): ReturnType<typeof invoices.refetch> {
+    void refetchReceivables();
+    return invoices.refetch();
+  }
+
   return (
     <FilteredList
-      query={invoices}
+      query={{ ...invoices, refetch: refetchWithReceivables }}
       renderRow={(invoice) => <InvoiceRow invoice={invoice} showsCustomer />}
       filters={filters}
       filtering={filtering}

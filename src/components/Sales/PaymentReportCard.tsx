@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import FieldRow from './FieldRow';
+import ButtonGroup from '../Common/ButtonGroup';
 import StatusCard from './StatusCard';
 import type { PaymentReportResponse } from '../../api/generated';
 import { useFormatMoney } from '../../hooks/Common/useFormatMoney';
@@ -27,7 +27,7 @@ export default function PaymentReportCard({ report }: PaymentReportCardProps): R
       message={`${joinDetails(formatDateTime(report.createdAt), report.reference)}\nConfirm it once the money has arrived.`}
     >
       {canWrite && (
-        <FieldRow>
+        <ButtonGroup>
           <Button
             label="Not received"
             variant="secondary"
@@ -41,7 +41,7 @@ export default function PaymentReportCard({ report }: PaymentReportCardProps): R
             isLoading={confirmation.isPending}
             onPress={confirmation.mutate}
           />
-        </FieldRow>
+        </ButtonGroup>
       )}
     </StatusCard>
   );

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, openTab, pressControl } from '../../support/actions';
+import { fillField, openTab, pressControl, waitForTextToDisappear } from '../../support/actions';
 import { createAdmin } from '../../support/api';
 import { createTeam, fetchMessages } from '../../support/chat';
 import { launchApp } from '../../support/phone';
@@ -70,6 +70,19 @@ test('a draft that is edited and saved again after a lost response is stored onc
 
   await screen.findByRole('heading', { name: 'Draft invoice' });
   expect((await admin.callApi('GET', '/invoices')).items).toMatchObject([{ total: '444.00' }]);
+});
+
+test('trying the list again loads its totals too', async () => {
+  const { phone } = await launchAsAdmin(createIssuedInvoice);
+  phone.network.refuseNextRequest(/GET .*invoices/, 429, 'too_many_attempts');
+  phone.network.refuseNextRequest(/GET .*receivables/, 429, 'too_many_attempts');
+  await openSalesSegment('Invoices');
+  await screen.findByText('This didn’t load');
+  await waitForTextToDisappear('–');
+
+  await pressControl('Try again');
+
+  expect(await screen.findByLabelText('Unpaid: $333.00')).toBeOnTheScreen();
 });
 
 test('an undone delivery can be marked again', async () => {
