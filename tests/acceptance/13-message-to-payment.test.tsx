@@ -96,7 +96,7 @@ test('a message becomes a paid sale on which chat, inbox, stock and dashboard ag
   // The invoice, the quotation, the deal and the lead.
   await closeScreens(4);
   const card = await screen.findByRole('button', { name: /Q-0001 · \$333\.00/ });
-  expect(within(card).getByText('Invoiced')).toBeOnTheScreen();
+  expect(await within(card).findByText('Invoiced')).toBeOnTheScreen();
   await closeScreens(1);
   await pressControl(/^Inbox/);
   expect(await screen.findByText('Quotation Q-0001 was signed')).toBeOnTheScreen();

@@ -61,7 +61,12 @@ export const scenarios: Scenarios = {
     await phone.waitForText('Lobby pendants');
     await phone.captureScreen('search');
     await phone.pressControl('Tickets');
+    await phone.waitForText('Nothing in Tickets');
+    await phone.captureScreen('search-filter-empty');
+    await submitSearch(phone, 'pair');
+    await phone.waitForText('CTL-');
     await phone.captureScreen('search-tickets');
+    await phone.pressControl('All');
     await submitSearch(phone, 'zeppelin');
     await phone.waitForText('No results');
     await phone.captureScreen('search-empty');

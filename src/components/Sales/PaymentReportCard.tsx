@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import ButtonGroup from '../Common/ButtonGroup';
 import StatusCard from './StatusCard';
 import type { PaymentReportResponse } from '../../api/generated';
 import { useFormatMoney } from '../../hooks/Common/useFormatMoney';
@@ -9,6 +8,7 @@ import { useConfirmPaymentReport, useDismissPaymentReport } from '../../hooks/Sa
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import Button from '../Common/Button';
+import ButtonGroup from '../Common/ButtonGroup';
 
 interface PaymentReportCardProps {
   report: PaymentReportResponse;

@@ -102,7 +102,18 @@ export default function SearchScreen({ navigation, route }: ScreenProps<'Search'
             <EmptyState
               illustration={illustration}
               title="No results"
-              message={`Nothing matches “${query}”. Check the spelling or try fewer words.`}
+              message={
+                selectedGroup
+                  ? `Nothing in ${selectedGroup.label} matches “${query}”.`
+                  : `Nothing matches “${query}”. Check the spelling or try fewer words.`
+              }
+              action={
+                selectedGroup && {
+                  label: 'Search everything',
+                  variant: 'secondary',
+                  onPress: () => setSelectedGroup(undefined),
+                }
+              }
             />
           }
         />

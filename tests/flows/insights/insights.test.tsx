@@ -69,6 +69,18 @@ describe('search', () => {
     expect(await screen.findByLabelText('Message #general')).toBeOnTheScreen();
   });
 
+  test('a filter without results offers to search everything', async () => {
+    const admin = await createAdmin();
+    await createDeal(admin);
+    await launchApp(admin);
+    await submitSearch('lobby');
+    await pressControl('Tickets');
+
+    await pressControl('Search everything');
+
+    expect(await screen.findByRole('button', { name: /^Lobby · Deal/ })).toBeOnTheScreen();
+  });
+
   test('a filter leaves only its group', async () => {
     const admin = await createAdmin();
     await postMessage(admin, await createChannel(admin), 'Alder called');

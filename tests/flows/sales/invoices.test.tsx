@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, openTab, pressControl, waitForTextToDisappear } from '../../support/actions';
 import { createAdmin } from '../../support/api';
@@ -12,7 +12,12 @@ import {
   openSalesRecord,
   openSalesSegment,
 } from '../../support/sales';
-import { createIssuedInvoice, createSentQuotation, SETUP_LINE } from '../../support/salesRecords';
+import {
+  createDeal,
+  createIssuedInvoice,
+  createSentQuotation,
+  SETUP_LINE,
+} from '../../support/salesRecords';
 
 async function createStockInvoice(admin) {
   const category = await admin.callApi('POST', '/inventory/categories', { name: 'Fixtures' });
@@ -25,6 +30,14 @@ async function createStockInvoice(admin) {
     unit: 'pcs',
   });
   return createIssuedInvoice(admin, { lines: [{ ...SETUP_LINE, itemId: item.id }] });
+}
+
+/** The stream refetches every query when it opens, which would hide an injected failure. */
+async function waitForEventStream(admin) {
+  await openSalesSegment('Deals');
+  await screen.findByText('No deals yet');
+  await act(() => createDeal(admin));
+  await screen.findByText('Lobby');
 }
 
 async function fillInvoice() {
@@ -73,7 +86,8 @@ test('a draft that is edited and saved again after a lost response is stored onc
 });
 
 test('trying the list again loads its totals too', async () => {
-  const { phone } = await launchAsAdmin(createIssuedInvoice);
+  const { admin, phone } = await launchAsAdmin(createIssuedInvoice);
+  await waitForEventStream(admin);
   phone.network.refuseNextRequest(/GET .*invoices/, 429, 'too_many_attempts');
   phone.network.refuseNextRequest(/GET .*receivables/, 429, 'too_many_attempts');
   await openSalesSegment('Invoices');
