@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
-  'rn-emoji-keyboard',
 ];
 
 function createProject(platform) {

@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-/** The Unicode modifier that the emoji picker applies. It is empty for the default tone. */
+/** The skin tone that the emoji picker applies. */
 export const useSkinToneStore = create(
-  persist(() => ({ modifier: '' }), {
+  persist(() => ({ skinTone: 0 }), {
     name: 'skinTone',
     storage: createJSONStorage(() => AsyncStorage),
   }),

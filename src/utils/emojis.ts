@@ -1,33 +1,33 @@
-import { type EmojisByCategory, emojisByCategory } from 'rn-emoji-keyboard';
+import type { Emoji } from 'emojibase';
+import allEmojis from 'emojibase-data/en/data.json';
+import groupMetadata from 'emojibase-data/meta/groups.json';
 
 import { containsText } from './text';
 
-export type Emoji = EmojisByCategory['data'][number];
-export type EmojiCategory = EmojisByCategory['title'];
+// A phone draws an emoji that is newer than its system as an empty box.
+const MAX_EMOJI_VERSION = 14;
 
-// A couple takes one modifier for each person, and every other emoji one after its first symbol.
-const COUPLE_PATTERN = /^([👨👩])(\u200d❤.*[👨👩])$/u;
+const EMOJIS = allEmojis
+  .filter((emoji) => emoji.version <= MAX_EMOJI_VERSION && getGroupKey(emoji) !== 'component')
+  .sort((first, second) => (first.order ?? 0) - (second.order ?? 0));
 
-export function listEmojis(categories: readonly EmojiCategory[]): Emoji[] {
-  return emojisByCategory.flatMap(({ title, data }) => (categories.includes(title) ? data : []));
+export function listEmojis(groupKeys: readonly string[]): Emoji[] {
+  return EMOJIS.filter((emoji) => groupKeys.includes(getGroupKey(emoji)));
 }
 
-/** Returns the emojis whose name has `query`, and then those with a keyword that has it. */
+/** Returns the emojis whose label has `query`, and then those with a tag that has it. */
 export function searchEmojis(query: string): Emoji[] {
-  const emojis = emojisByCategory.flatMap(({ data }) => data);
-  const nameMatches = emojis.filter(({ name }) => containsText(name, query));
-  const keywordMatches = emojis.filter(({ keywords = [] }) =>
-    containsText(keywords.join(' '), query),
-  );
-  return [...new Set([...nameMatches, ...keywordMatches])];
+  const labelMatches = EMOJIS.filter(({ label }) => containsText(label, query));
+  const tagMatches = EMOJIS.filter(({ tags = [] }) => containsText(tags.join(' '), query));
+  return [...new Set([...labelMatches, ...tagMatches])];
 }
 
-/** An empty `modifier` leaves the default tone. */
-export function applySkinTone({ emoji, toneEnabled }: Emoji, modifier: string): string {
-  if (!toneEnabled || modifier === '') {
-    return emoji;
-  }
-  return COUPLE_PATTERN.test(emoji)
-    ? emoji.replace(COUPLE_PATTERN, `$1${modifier}$2${modifier}`)
-    : emoji.replace(/^(.)\ufe0f?/u, `$1${modifier}`);
+/** `skinTone` runs from 1 (light) to 5 (dark). 0 is the default yellow. */
+export function applySkinTone(emoji: Emoji, skinTone: number): string {
+  return (emoji.skins?.find(({ tone }) => tone === skinTone) ?? emoji).emoji;
+}
+
+/** The letters of which flags are made have no group. */
+function getGroupKey({ group }: Emoji): string {
+  return (group !== undefined && groupMetadata.groups[group]) || 'component';
 }

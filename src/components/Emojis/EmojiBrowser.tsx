@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import EmojiButton from './EmojiButton';
 import EmojiCategoryBar, { EMOJI_TABS, type EmojiTab } from './EmojiCategoryBar';
-import SkinToneBar from './SkinToneBar';
+import SkinToneBar, { SKIN_TONE_SAMPLES } from './SkinToneBar';
 import { layout, sizes, spacing } from '../../config/theme';
 import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import { useSkinToneStore } from '../../stores/skinToneStore';
@@ -19,12 +19,12 @@ interface EmojiBrowserProps {
 
 export default function EmojiBrowser({ onSelect }: EmojiBrowserProps): ReactNode {
   const { width } = useWindowDimensions();
-  const { modifier } = useSkinToneStore();
+  const { skinTone } = useSkinToneStore();
   const toneBar = useDisclosure();
   const [tab, setTab] = useState<EmojiTab>(EMOJI_TABS[0]);
   const [query, setQuery] = useState('');
   const emojis = useMemo(
-    () => (query ? searchEmojis(query) : listEmojis(tab.categories)),
+    () => (query ? searchEmojis(query) : listEmojis(tab.groupKeys)),
     [query, tab],
   );
 
@@ -33,9 +33,9 @@ export default function EmojiBrowser({ onSelect }: EmojiBrowserProps): ReactNode
     setTab(selectedTab);
   }
 
-  function handleToneChange(selectedModifier: string): void {
+  function handleToneChange(selectedTone: number): void {
     toneBar.close();
-    useSkinToneStore.setState({ modifier: selectedModifier });
+    useSkinToneStore.setState({ skinTone: selectedTone });
   }
 
   return (
@@ -48,13 +48,13 @@ export default function EmojiBrowser({ onSelect }: EmojiBrowserProps): ReactNode
           style={layout.fill}
         />
         <EmojiButton
-          emoji={`✋${modifier}`}
+          emoji={SKIN_TONE_SAMPLES[skinTone]?.emoji ?? ''}
           label="Change skin tone"
           onPress={toneBar.isOpen ? toneBar.close : toneBar.open}
         />
       </View>
       {toneBar.isOpen ? (
-        <SkinToneBar selectedModifier={modifier} onChange={handleToneChange} />
+        <SkinToneBar selectedTone={skinTone} onChange={handleToneChange} />
       ) : (
         <EmojiCategoryBar selectedTab={query ? null : tab} onChange={handleTabChange} />
       )}
@@ -67,9 +67,9 @@ export default function EmojiBrowser({ onSelect }: EmojiBrowserProps): ReactNode
         keyExtractor={({ emoji }) => emoji}
         renderItem={({ item }) => (
           <EmojiButton
-            emoji={applySkinTone(item, modifier)}
-            label={item.name}
-            onPress={() => onSelect(applySkinTone(item, modifier))}
+            emoji={applySkinTone(item, skinTone)}
+            label={item.label}
+            onPress={() => onSelect(applySkinTone(item, skinTone))}
           />
         )}
         keyboardShouldPersistTaps="handled"

@@ -1,30 +1,30 @@
+import type { GroupKey } from 'emojibase';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 
 import { colors, layout, sizes, spacing } from '../../config/theme';
 import type { IconName } from '../../types/icons';
-import type { EmojiCategory } from '../../utils/emojis';
 import Icon from '../Common/Icon';
 
 export interface EmojiTab {
   label: string;
   icon: IconName;
-  categories: readonly EmojiCategory[];
+  groupKeys: readonly GroupKey[];
 }
 
 export const EMOJI_TABS = [
-  { label: 'Smileys', icon: 'emoticon-outline', categories: ['smileys_emotion'] },
-  { label: 'People', icon: 'hand-wave-outline', categories: ['people_body'] },
-  { label: 'Animals and nature', icon: 'leaf', categories: ['animals_nature'] },
-  { label: 'Food and drink', icon: 'food-apple-outline', categories: ['food_drink'] },
+  { label: 'Smileys', icon: 'emoticon-outline', groupKeys: ['smileys-emotion'] },
+  { label: 'People', icon: 'hand-wave-outline', groupKeys: ['people-body'] },
+  { label: 'Animals and nature', icon: 'leaf', groupKeys: ['animals-nature'] },
+  { label: 'Food and drink', icon: 'food-apple-outline', groupKeys: ['food-drink'] },
   {
     label: 'Activities and travel',
     icon: 'basketball',
-    categories: ['activities', 'travel_places'],
+    groupKeys: ['activities', 'travel-places'],
   },
-  { label: 'Objects', icon: 'lightbulb-outline', categories: ['objects'] },
-  { label: 'Symbols', icon: 'shape-outline', categories: ['symbols'] },
-  { label: 'Flags', icon: 'flag-outline', categories: ['flags'] },
+  { label: 'Objects', icon: 'lightbulb-outline', groupKeys: ['objects'] },
+  { label: 'Symbols', icon: 'shape-outline', groupKeys: ['symbols'] },
+  { label: 'Flags', icon: 'flag-outline', groupKeys: ['flags'] },
 ] as const satisfies EmojiTab[];
 
 interface EmojiCategoryBarProps {

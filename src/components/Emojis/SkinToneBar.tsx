@@ -4,30 +4,31 @@ import { StyleSheet, View } from 'react-native';
 import EmojiButton from './EmojiButton';
 import { layout, spacing } from '../../config/theme';
 
-const MODIFIERS_BY_LABEL = {
-  Default: '',
-  Light: '\u{1F3FB}',
-  'Medium-light': '\u{1F3FC}',
-  Medium: '\u{1F3FD}',
-  'Medium-dark': '\u{1F3FE}',
-  Dark: '\u{1F3FF}',
-};
+/** A skin tone is an index into this list. */
+export const SKIN_TONE_SAMPLES = [
+  { label: 'Default', emoji: '✋' },
+  { label: 'Light', emoji: '✋🏻' },
+  { label: 'Medium-light', emoji: '✋🏼' },
+  { label: 'Medium', emoji: '✋🏽' },
+  { label: 'Medium-dark', emoji: '✋🏾' },
+  { label: 'Dark', emoji: '✋🏿' },
+];
 
 interface SkinToneBarProps {
-  selectedModifier: string;
-  onChange: (modifier: string) => void;
+  selectedTone: number;
+  onChange: (skinTone: number) => void;
 }
 
-export default function SkinToneBar({ selectedModifier, onChange }: SkinToneBarProps): ReactNode {
+export default function SkinToneBar({ selectedTone, onChange }: SkinToneBarProps): ReactNode {
   return (
     <View style={styles.bar}>
-      {Object.entries(MODIFIERS_BY_LABEL).map(([label, modifier]) => (
+      {SKIN_TONE_SAMPLES.map(({ label, emoji }, skinTone) => (
         <EmojiButton
           key={label}
-          emoji={`✋${modifier}`}
+          emoji={emoji}
           label={`${label} skin tone`}
-          isSelected={modifier === selectedModifier}
-          onPress={() => onChange(modifier)}
+          isSelected={skinTone === selectedTone}
+          onPress={() => onChange(skinTone)}
           style={layout.fill}
         />
       ))}
