@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, type RefObject, useState } from 'rea
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
 import ConversationIntro from './ConversationIntro';
+import HistoryStatus from './HistoryStatus';
 import MessageDivider from './MessageDivider';
 import MessageRow from './MessageRow';
 import PendingMessageRow from './PendingMessageRow';
@@ -152,7 +153,9 @@ export default function MessageList({
               isLoading={history.isFetchingPreviousPage}
               onPress={loadNewer}
             />
-          ) : null
+          ) : (
+            <HistoryStatus history={history} isThread={isThread} />
+          )
         }
         contentContainerStyle={styles.content}
       />
