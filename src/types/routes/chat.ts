@@ -10,5 +10,6 @@ export type ChatRoutes = {
   ChannelFiles: { channelId: string };
   ReportMessage: { message: MessageResponse };
   MessageReports: undefined;
-  Huddle: undefined;
+  /** With `nextChannelId`, it asks whether to leave the current call for that channel's. */
+  Huddle: { nextChannelId?: string } | undefined;
 };

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { huddleStyles } from './styles/huddleStyles';
 import AppText from '../../components/Common/AppText';
+import ConfirmDialog from '../../components/Common/ConfirmDialog';
 import IconButton from '../../components/Common/IconButton';
 import CallControls from '../../components/Huddles/CallControls';
 import CallEndedState from '../../components/Huddles/CallEndedState';
@@ -19,7 +20,8 @@ import { markHuddleScreenOpen, useHuddleStore } from '../../stores/huddleStore';
 import type { ScreenProps } from '../../types/routes';
 
 /** Closing this screen minimises the call. Only Leave ends it. */
-export default function HuddleScreen({ navigation }: ScreenProps<'Huddle'>): ReactNode {
+export default function HuddleScreen({ navigation, route }: ScreenProps<'Huddle'>): ReactNode {
+  const nextChannelId = route.params?.nextChannelId;
   const controller = useHuddleController();
   const title = useHuddleTitle();
   const { top } = useSafeAreaInsets();
@@ -86,6 +88,17 @@ export default function HuddleScreen({ navigation }: ScreenProps<'Huddle'>): Rea
           <ParticipantGrid />
           <CallControls onLeave={handleLeave} />
         </>
+      )}
+      {nextChannelId && (
+        <ConfirmDialog
+          isOpen
+          title="Switch huddles?"
+          message="You’ll leave this huddle to join the other one."
+          cancelLabel="Stay"
+          confirmLabel="Switch"
+          onConfirm={() => controller.join(nextChannelId)}
+          onClose={() => navigation.setParams({ nextChannelId: undefined })}
+        />
       )}
     </View>
   );

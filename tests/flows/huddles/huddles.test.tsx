@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeMediaTransport } from '../../../dev/fakeMediaTransport';
 import { pressControl } from '../../support/actions';
-import { createTeam, joinHuddle, openChannel } from '../../support/chat';
+import { createChannel, createTeam, joinHuddle, openChannel } from '../../support/chat';
 import { launchApp } from '../../support/phone';
 import { openSocket } from '../../support/sockets';
 
@@ -47,6 +47,19 @@ test('a microphone allowed in the phone’s settings works after rejoining', asy
 
   await screen.findByRole('button', { name: 'Mic on', disabled: false });
   expect(mediaTransport.devices.isMicrophoneOpen).toBe(true);
+});
+
+test('starting a second huddle asks before leaving the first', async () => {
+  const { admin } = await launchInHuddle();
+  await createChannel(admin, 'design');
+  await pressControl('Minimise');
+  await pressControl('Back');
+  await openChannel('design');
+
+  await pressControl('Start huddle');
+  await pressControl('Switch');
+
+  expect(await screen.findByRole('heading', { name: /design/ })).toBeOnTheScreen();
 });
 
 test('muting from the minimised bar reaches the others', async () => {
