@@ -151,13 +151,16 @@ export class Phone {
 
   async saveScreenshot(name: string): Promise<void> {
     await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
-    // Focusing a field in a sheet that is still sliding in scrolls the browser's page.
-    await this.page.evaluate('window.auditControls && scrollTo(0, 0)');
-    await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
-    // The server's own pages have no `auditControls`.
-    for (const violation of await this.page.evaluate<string[]>('window.auditControls?.() ?? []')) {
-      this.violations.set(violation, this.violations.get(violation) ?? name);
+    if (this.page.url().startsWith(this.previewUrl)) {
+      // Focusing a field in a sheet that is still sliding in scrolls the browser's page.
+      await this.page.evaluate('scrollTo(0, 0)');
+      for (const violation of await this.page.evaluate<string[]>('auditControls()')) {
+        this.violations.set(violation, this.violations.get(violation) ?? name);
+      }
+    } else {
+      await this.page.evaluate(`document.body.style.textSizeAdjust = '${this.fontScale * 100}%'`);
     }
+    await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
   }
 
   private async openFirstWorkspace({ token, user }: SessionResponse): Promise<void> {

@@ -151,6 +151,19 @@ export const scenarios: Scenarios = {
     await phone.signIn('maya');
     await phone.captureLoadStates('list', /api\/channels\?/, () => phone.openTab('Chat'));
     await phone.captureLoadStates('channel', /\/messages/, () => phone.pressControl('general'));
+    await phone.captureLoadStates('thread', /threadId=|\/replies/, async () => {
+      await phone.pressControl('product');
+      await phone.pressControl('3 replies');
+    });
+    await phone.captureLoadStates('new-message', /api\/members/, async () => {
+      await phone.pressControl('New conversation');
+      await phone.pressControl('New message');
+    });
+    await phone.captureLoadStates('members', /api\/members/, async () => {
+      await phone.pressControl('general');
+      await phone.pressControl('Conversation details');
+      await phone.pressControl('Members');
+    });
     await phone.captureLoadStates('files', /channels\/.*\/files/, async () => {
       await phone.pressControl('general');
       await phone.pressControl('Conversation details');

@@ -1,3 +1,4 @@
+import type { ImportResponse } from '../../../src/api/generated';
 import type { Phone, Scenarios } from '../Phone';
 
 const TICKET_FILE = `Summary,Issue key,Status,Priority,Assignee,Story points,Due date
@@ -16,6 +17,14 @@ async function chooseFile(phone: Phone, buffer: Buffer): Promise<void> {
   await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer });
 }
 
+/** Shows a state that the worker passes too quickly, or reaches only by a fault. */
+async function overrideImportFields(phone: Phone, fields: Partial<ImportResponse>): Promise<void> {
+  await phone.page.route(/api\/imports\//, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...fields } });
+  });
+}
+
 export const scenarios: Scenarios = {
   async leads(phone) {
     await phone.signUp();
@@ -32,6 +41,17 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Łukasz', 'radio');
     await phone.waitForText('Import 1 lead');
     await phone.captureScreen('code-page-chosen');
+    await overrideImportFields(phone, {
+      status: 'failed',
+      failureMessage: 'Something went wrong. Try again.',
+    });
+    await phone.pressControl('Import 1 lead');
+    await phone.waitForText('Nothing was imported');
+    await phone.captureScreen('failed');
+    await overrideImportFields(phone, { status: 'running', importedCount: 0 });
+    await phone.pressControl('Import 1 lead');
+    await phone.saveScreenshot('running');
+    await phone.page.unrouteAll({ behavior: 'wait' });
   },
 
   async tickets(phone) {

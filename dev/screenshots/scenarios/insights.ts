@@ -30,6 +30,10 @@ export const scenarios: Scenarios = {
     await phone.captureScreen('dashboard-year');
     await phone.pressControl('Invoiced');
     await phone.captureScreen('dashboard-rows');
+    await phone.captureLoadStates('dashboard-rows', /api\/dashboards\/figures/, async () => {
+      await openDashboard(phone);
+      await phone.pressControl('Invoiced');
+    });
   },
 
   async emptyDashboards(phone) {

@@ -208,20 +208,26 @@ export const scenarios: Scenarios = {
 
   async loadStates(phone) {
     await phone.signIn('maya');
-    await phone.captureLoadStates('state-leads', /api\/pipelines/, () =>
-      openSegment(phone, 'Leads'),
-    );
-    await phone.captureLoadStates('state-invoices', /api\/(invoices|receivables)/, () =>
-      openSegment(phone, 'Invoices'),
-    );
-    await phone.captureLoadStates('state-invoice', /api\/invoices\//, () =>
-      openSegment(phone, 'Invoices', 'Marlow'),
-    );
-    await phone.captureLoadStates('state-signature', /api\/signing-requests/, () =>
-      openSegment(phone, 'Quotes', 'Kestrel', 'Sign in person'),
-    );
-    await phone.captureLoadStates('state-customers', /api\/customers/, () =>
-      openSegment(phone, 'Leads', 'Customers'),
-    );
+    for (const [name, routePattern, segment, ...controlNames] of [
+      ['leads', /api\/pipelines/, 'Leads'],
+      ['lead', /api\/leads\//, 'Leads', 'Clara Whitby'],
+      ['deals', /api\/pipelines/, 'Deals'],
+      ['deal', /api\/deals\//, 'Deals', 'Lobby pendants'],
+      ['quotations', /api\/quotations/, 'Quotes'],
+      ['quotation', /api\/quotations\//, 'Quotes', 'Kestrel'],
+      ['signature', /api\/signing-requests/, 'Quotes', 'Kestrel', 'Sign in person'],
+      ['invoices', /api\/(invoices|receivables)/, 'Invoices'],
+      ['invoice', /api\/invoices\//, 'Invoices', 'Marlow'],
+      ['customers', /api\/customers/, 'Leads', 'Customers'],
+      ['customer', /api\/customers\//, 'Leads', 'Customers', 'Alder'],
+    ] as const) {
+      await phone.captureLoadStates(`state-${name}`, routePattern, () =>
+        openSegment(phone, segment, ...controlNames),
+      );
+    }
+    await phone.captureLoadStates('state-billing-profile', /api\/billing-profile/, async () => {
+      await phone.openTab('More');
+      await phone.pressControl('Billing profile');
+    });
   },
 };
