@@ -77,7 +77,7 @@ export default function Conversation({
       offlineMessage={CHAT_OFFLINE_MESSAGE}
     >
       {huddle && !threadId && <HuddleBanner huddle={huddle} />}
-      {hasContent && history.isError && !hasErrorCode(history.error, 'offline') && (
+      {history.data && history.isError && !hasErrorCode(history.error, 'offline') && (
         <Banner
           tone="warning"
           icon="alert-circle-outline"
