@@ -46,7 +46,7 @@ IS_OPEN_INVOICE = col(Invoice.status).in_(OPEN_INVOICE_STATUSES)
 
 @dataclass(frozen=True)
 class InvoiceFilter:
-    statuses: list[InvoiceStatus]
+    statuses: tuple[InvoiceStatus, ...]
     is_overdue: bool
     customer_id: UUID | None
     quotation_id: UUID | None

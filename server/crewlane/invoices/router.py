@@ -33,9 +33,8 @@ async def list_invoices(
     session: WorkspaceSession,
     page: RequestedPage,
     statuses: Annotated[
-        list[InvoiceStatus],
-        Query(alias="status", default_factory=list, max_length=len(InvoiceStatus)),
-    ],
+        tuple[InvoiceStatus, ...], Query(alias="status", max_length=len(InvoiceStatus))
+    ] = (),
     is_overdue: Annotated[bool, Query(alias="isOverdue")] = False,
     customer_id: CustomerIdQuery = None,
     quotation_id: Annotated[UUID | None, Query(alias="quotationId")] = None,
