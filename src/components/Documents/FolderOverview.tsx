@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import FolderGrid from './FolderGrid';
 import UploadRow from './UploadRow';
@@ -31,6 +31,8 @@ export default function FolderOverview({
   const { entries, oversizedFiles, uploadFiles, dismissOversizedFile } =
     useDocumentUploads(folderId);
   const { retryEntry, discardEntry } = useOutboxActions();
+  // A list row has no height to fill, and `EmptyState` fits its content to its height.
+  const emptyStateHeight = useWindowDimensions().height / 2;
   const hasFileRows = hasFiles || entries.length + oversizedFiles.length > 0;
   return (
     <>
@@ -61,11 +63,13 @@ export default function FolderOverview({
         />
       ))}
       {!hasFileRows && folders.data?.length === 0 && (
-        <EmptyState
-          illustration={<ListIllustration icon="folder-outline" />}
-          title={folderId ? 'This folder is empty' : 'No documents yet'}
-          message="Everyone in the workspace can open what you upload here."
-        />
+        <View style={{ minHeight: emptyStateHeight }}>
+          <EmptyState
+            illustration={<ListIllustration icon="folder-outline" />}
+            title={folderId ? 'This folder is empty' : 'No documents yet'}
+            message="Everyone in the workspace can open what you upload here."
+          />
+        </View>
       )}
       <FileSourceSheet
         title="Upload files"

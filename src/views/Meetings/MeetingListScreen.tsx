@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import Button from '../../components/Common/Button';
 import EmptyState from '../../components/Common/EmptyState';
@@ -15,12 +14,8 @@ import { useCurrentTime } from '../../hooks/Common/useCurrentTime';
 import { useMeetingsFrom } from '../../hooks/Meetings/useMeetings';
 import { formatIsoDate, formatShortDate } from '../../utils/dates';
 
-// On a shorter screen the illustration would push the empty state's button out of view.
-const MIN_HEIGHT_FOR_ILLUSTRATION = 720;
-
 export default function MeetingListScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const hasIllustration = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_ILLUSTRATION;
   const today = formatIsoDate(useCurrentTime());
   // Null follows today, also past midnight.
   const [chosenDate, setChosenDate] = useState<string | null>(null);
@@ -57,7 +52,7 @@ export default function MeetingListScreen(): ReactNode {
         query={query}
         emptyState={
           <EmptyState
-            illustration={hasIllustration && <ListIllustration icon="calendar-plus" />}
+            illustration={<ListIllustration icon="calendar-plus" />}
             title={
               date === today ? 'No meetings coming up' : `Nothing from ${formatShortDate(date)} on`
             }
