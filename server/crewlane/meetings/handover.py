@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from crewlane.core.clock import get_current_time
 from crewlane.meetings.announcements import HANDOVER, announce_meeting
 from crewlane.meetings.events import record_meeting_change
-from crewlane.meetings.models import Meeting, Rsvp
+from crewlane.meetings.models import Meeting, MeetingInvitee, Rsvp
 from crewlane.meetings.schedule import build_ends_after_condition
 from crewlane.workspaces.models import Membership
 
@@ -41,5 +41,22 @@ async def transfer_open_records(
             membership=membership,
             meeting=meeting,
             announcement=HANDOVER,
-            recipients=[invitee for invitee in meeting.invitees if invitee.user_id != user_id],
+            recipients=meeting.invitees,
         )
+
+
+async def remove_open_invitations(session: AsyncSession, *, member: Membership) -> None:
+    """Take a leaving member off the meetings that are not over. Past ones stay as recorded."""
+    statement = (
+        select(Meeting)
+        .join(MeetingInvitee)
+        .where(
+            Meeting.workspace_id == member.workspace_id,
+            MeetingInvitee.user_id == member.user_id,
+            build_ends_after_condition(get_current_time()),
+        )
+        .with_for_update(key_share=True, of=Meeting)
+    )
+    for meeting in (await session.exec(statement)).all():
+        del meeting.invitees[meeting.invitee_ids.index(member.user_id)]
+        record_meeting_change(session, meeting)

@@ -45,6 +45,8 @@ async def remove_member(
     session: AsyncSession, *, membership: Membership, user_id: UUID, successor_id: UUID | None
 ) -> None:
     member = await get_member_for_update(session, membership=membership, user_id=user_id)
+    # Before the handover, whose calendar files list the invitees.
+    await meetings.remove_open_invitations(session, member=member)
     if successor_id is not None:
         await _check_successor(
             session, membership=membership, user_id=user_id, successor_id=successor_id
@@ -59,6 +61,7 @@ async def remove_member(
 async def leave_workspace(session: AsyncSession, *, membership: Membership) -> None:
     await lock_workspace(session, workspace=membership.workspace)
     await session.refresh(membership)
+    await meetings.remove_open_invitations(session, member=membership)
     await _end_access(session, member=membership)
 
 
