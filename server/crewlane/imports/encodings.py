@@ -24,9 +24,10 @@ def decode_text(content: bytes, code_page: CodePage | None) -> tuple[str, CodePa
     options = {option.value: option for option in _iterate_options(content)}
     if not options:
         raise UnreadableFileError("content is no text in any supported encoding")
-    answer = code_page if code_page in options else None
-    question = CodePageQuestion(answer=answer, options=list(options.values()))
-    return content.decode(answer or question.options[0].value), question
+    question = CodePageQuestion(
+        answer=code_page if code_page in options else None, options=list(options.values())
+    )
+    return content.decode(question.answer or question.options[0].value), question
 
 
 def _iterate_options(content: bytes) -> Iterator[CodePageOption]:

@@ -7,7 +7,7 @@ import { useDisclosure } from '../../hooks/Common/useDisclosure';
 import type { TicketData } from '../../types/board';
 import Button from '../Common/Button';
 import ButtonGroup from '../Common/ButtonGroup';
-import ConfirmDialog from '../Common/ConfirmDialog';
+import DiscardChangesDialog from '../Common/DiscardChangesDialog';
 import DiscardChangesGuard from '../Common/DiscardChangesGuard';
 import FormTextField from '../Common/FormTextField';
 
@@ -40,13 +40,8 @@ export default function TicketTextEditor({ ticket, onClose }: TicketTextEditorPr
         />
         <Button label="Save" onPress={form.submitForm} />
       </ButtonGroup>
-      <ConfirmDialog
+      <DiscardChangesDialog
         isOpen={discardDialog.isOpen}
-        title="Discard your changes?"
-        message="What you entered hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
         onConfirm={onClose}
         onClose={discardDialog.close}
       />

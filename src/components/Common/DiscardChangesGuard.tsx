@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import ConfirmDialog from './ConfirmDialog';
+import DiscardChangesDialog from './DiscardChangesDialog';
 
 interface DiscardChangesGuardProps {
   hasUnsavedChanges: boolean;
@@ -12,20 +12,17 @@ interface DiscardChangesGuardProps {
 /** Asks before the screen closes by any path: header button, back gesture or Android back. */
 export default function DiscardChangesGuard({
   hasUnsavedChanges,
-  title = 'Discard your changes?',
-  message = 'What you entered hasn’t been saved.',
+  title,
+  message,
 }: DiscardChangesGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   return (
-    <ConfirmDialog
+    <DiscardChangesDialog
       isOpen={blockedAction !== null}
       title={title}
       message={message}
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
-      isDestructive
       onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
