@@ -214,10 +214,13 @@ export const scenarios: Scenarios = {
       await phone.pressControl('More actions');
       await phone.pressControl('Activity history');
     });
-    await phone.captureLoadStates('cycles', /\/cycles/, async () => {
-      await phone.openTab('Board');
-      await phone.pressControl('Controller app');
-      await phone.pressControl('Cycles and modules');
-    });
+    for (const [name, segment] of Object.entries({ cycles: 'Cycles', modules: 'Modules' })) {
+      await phone.captureLoadStates(name, new RegExp(`/${name}`), async () => {
+        await phone.openTab('Board');
+        await phone.pressControl('Controller app');
+        await phone.pressControl('Cycles and modules');
+        await phone.openTab(segment);
+      });
+    }
   },
 };

@@ -79,6 +79,10 @@ export const scenarios: Scenarios = {
   async loadStates(phone) {
     await phone.signIn('tomas');
     await phone.captureLoadStates('list', /api\/inventory/, () => openInventory(phone));
+    await phone.captureLoadStates('categories', /api\/inventory\/categories/, async () => {
+      await openInventory(phone);
+      await openCategories(phone);
+    });
     await phone.captureLoadStates('item', /api\/inventory\/items\//, async () => {
       await openInventory(phone);
       await phone.pressControl('LED driver');
