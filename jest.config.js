@@ -8,14 +8,15 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
 ];
 
+// The flow tests take most of the time, so a run gives them to one preset. CI runs both.
+const FLOW_PLATFORM = process.env.FLOW_PLATFORM ?? 'ios';
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['src', 'dev', 'tests'],
+    roots: ['src', 'tests/acceptance', ...(platform === FLOW_PLATFORM ? ['tests/flows'] : [])],
     testMatch: ['**/*.test.ts?(x)'],
-    // These run in Node's own test runner.
-    testPathIgnorePatterns: ['/tests/(browser|integration)/'],
     setupFiles: ['react-native-gesture-handler/jestSetup', './tests/support/mockNativeModules.tsx'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
@@ -30,6 +31,8 @@ function createProject(platform) {
 module.exports = {
   // A worker spends much of its time waiting for the server.
   maxWorkers: '100%',
+  // A worker keeps each test file's modules, and with a larger heap it is slow to exit.
+  workerIdleMemoryLimit: '800MB',
   testTimeout: 120_000,
   globalSetup: './tests/support/globalSetup.ts',
   globalTeardown: './tests/support/globalTeardown.ts',

@@ -1,8 +1,10 @@
 import asyncio
+import gc
 
 import pytest
 import uvicorn
 
+from crewlane.accounts.password_hashing import password_context
 from crewlane.integrations.file_storage import DiskFileStorage
 from crewlane.integrations.services import Services
 from crewlane.main import create_app
@@ -15,6 +17,11 @@ from dev.settings import DevSettings
 from tests.support.api import Api
 from tests.support.fakes import InMemoryMailSender, InMemoryPushSender
 from tests.support.waiting import wait_until
+
+
+def pytest_configure():
+    # The production parameters take a quarter of a second for each hash.
+    password_context.update(argon2__memory_cost=32, argon2__rounds=1)
 
 
 @pytest.fixture(scope="session")
@@ -44,6 +51,8 @@ async def app(settings):
     server = uvicorn.Server(uvicorn.Config(app, port=settings.port, log_config=None))
     serve_task = asyncio.create_task(server.serve())
     await wait_until(lambda: server.started)
+    # As in production, garbage collection then skips the routes and models.
+    gc.freeze()
     yield app
     server.should_exit = True
     await serve_task

@@ -74,7 +74,7 @@ class Api:
         return client
 
     async def create_user(self, display_name="Ada Admin"):
-        """Sign in a new, verified user. It has no password, since argon2 is slow by design."""
+        """Sign in a new, verified user. It has no password."""
         async with self.runtime.begin_unscoped_transaction() as session:
             user = await create_user(
                 session,
