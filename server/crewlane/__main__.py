@@ -2,7 +2,6 @@ from argparse import ArgumentParser
 
 from crewlane.core.logging import configure_logging
 from crewlane.http.server import run_api_server
-from crewlane.migrations.commands import upgrade_database
 from crewlane.production import create_services, load_settings
 from crewlane.worker import run_worker
 
@@ -14,6 +13,9 @@ def main() -> None:
     settings = load_settings()
     configure_logging(settings.log_level)
     if command == "migrate":
+        # Imported here because Alembic adds megabytes to the processes that never use it.
+        from crewlane.migrations.commands import upgrade_database
+
         upgrade_database(settings.database_url)
     elif command == "api":
         run_api_server("crewlane.production:create_production_app", settings)

@@ -84,7 +84,6 @@ _RESERVE_MESSAGE_NUMBER = (
     .where(*_IS_REQUESTED_CHANNEL)
     .values(last_message_number=Channel.last_message_number + 1)
     .returning(*CONVERSATION_COLUMNS)
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -112,7 +111,9 @@ async def reserve_message_number(
     The channel row stays locked until the commit, so number order equals commit order.
     """
     parameters = {"channel_workspace_id": workspace_id, "channel_id": channel_id}
-    row = (await session.exec(_RESERVE_MESSAGE_NUMBER, params=parameters)).first()
+    await session.flush()
+    connection = await session.connection()
+    row = (await connection.execute(_RESERVE_MESSAGE_NUMBER, parameters)).first()
     return _build_conversation(row, channel_id=channel_id, reader_id=author_id)
 
 

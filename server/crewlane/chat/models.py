@@ -110,7 +110,8 @@ class Message(WorkspaceRecord, table=True):
     card_id: UUID | None = None
     huddle_duration_seconds: int | None = None
     reply_count: int = 0
-    reply_user_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    # Pydantic copies a default. `default_factory=list` parses the signature of `list` for each row.
+    reply_user_ids: list[UUID] = Field(default=[], sa_type=ARRAY(Uuid))
     last_reply_at: datetime | None = None
     edited_at: datetime | None = None
     deleted_at: datetime | None = None

@@ -9,7 +9,7 @@ from crewlane.events.service import record_event
 from crewlane.inventory.models import InventoryItem
 from crewlane.notifications.models import NotificationKind
 from crewlane.notifications.service import create_notification
-from crewlane.workspaces.access import list_active_memberships
+from crewlane.workspaces.access import build_role_condition, list_active_member_ids
 
 
 def record_inventory_change(session: AsyncSession, *, workspace_id: UUID, record_id: UUID) -> None:
@@ -23,16 +23,14 @@ async def notify_if_newly_low(
 ) -> None:
     if was_low_stock or not item.is_low_stock:
         return
-    members = await list_active_memberships(session, workspace_id=item.workspace_id)
+    recipient_ids = await list_active_member_ids(
+        session, build_role_condition(DashboardRole.OPERATIONS), workspace_id=item.workspace_id
+    )
     await create_notification(
         session,
         NotificationKind.STOCK_LOW,
         workspace_id=item.workspace_id,
-        recipient_ids=[
-            member.user_id
-            for member in members
-            if DashboardRole.OPERATIONS in member.dashboard_roles
-        ],
+        recipient_ids=recipient_ids,
         title=f"{item.name} is {'low on' if item.quantity else 'out of'} stock",
         body=f"{item.quantity:,} {item.unit} left. Reorder at {item.reorder_level:,}.",
         record_type=RecordType.INVENTORY_ITEM,

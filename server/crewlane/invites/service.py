@@ -5,6 +5,7 @@ from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
+from crewlane.accounts.models import User
 from crewlane.core.clock import get_current_time
 from crewlane.core.codes import generate_code
 from crewlane.core.errors import NotFoundError
@@ -20,7 +21,7 @@ from crewlane.mail.schemas import MailAction, MailContent
 from crewlane.mail.service import queue_mail
 from crewlane.rate_limits.service import AttemptLimit, count_attempt
 from crewlane.runtime import Runtime
-from crewlane.workspaces.access import list_active_memberships, require_permission
+from crewlane.workspaces.access import ACTIVE_MEMBERSHIPS, require_permission
 from crewlane.workspaces.models import Membership
 from crewlane.workspaces.service import lock_admin_rights
 
@@ -39,13 +40,15 @@ async def create_invites(
 ) -> list[InviteResponse]:
     """Invite `emails`, from the request field `field`. A pending invite to one is renewed."""
     await lock_admin_rights(session, membership=membership)
-    for member in await list_active_memberships(session, workspace_id=membership.workspace_id):
-        if member.user.email in emails:
-            raise AlreadyMemberError(
-                f"user_id={member.user_id} is an active member",
-                message=f"{member.user.email} is already a member.",
-                field=field,
-            )
+    invited_members = ACTIVE_MEMBERSHIPS.join(User, col(User.id) == Membership.user_id).where(
+        Membership.workspace_id == membership.workspace_id, col(User.email).in_(emails)
+    )
+    if member := (await session.exec(invited_members)).first():
+        raise AlreadyMemberError(
+            f"user_id={member.user_id} is an active member",
+            message=f"{member.user.email} is already a member.",
+            field=field,
+        )
     statement = _select_pending_invites(membership).where(col(Invite.email).in_(emails))
     pending_invites = {invite.email: invite for invite in await session.exec(statement)}
     responses = []

@@ -19,7 +19,7 @@ from crewlane.message_reports.models import MessageReport
 from crewlane.message_reports.schemas import MessageReportPage, MessageReportResponse
 from crewlane.notifications.models import Notification, NotificationKind
 from crewlane.notifications.service import create_notification, delete_notifications
-from crewlane.workspaces.access import list_active_memberships, require_permission
+from crewlane.workspaces.access import list_admin_ids, require_permission
 from crewlane.workspaces.models import Membership
 
 
@@ -44,12 +44,11 @@ async def report_message(
         .returning(col(MessageReport.id))
     )
     report_id = (await session.exec(statement)).scalar_one()
-    members = await list_active_memberships(session, workspace_id=workspace_id)
     await create_notification(
         session,
         NotificationKind.MESSAGE_REPORTED,
         workspace_id=workspace_id,
-        recipient_ids=[member.user_id for member in members if member.is_admin],
+        recipient_ids=await list_admin_ids(session, workspace_id=workspace_id),
         actor_id=membership.user_id,
         title="reported a message",
         body=reason,

@@ -1,7 +1,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam
 from sqlalchemy.orm import contains_eager
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from crewlane.accounts.models import UserSession
 from crewlane.core.clock import get_current_time
 from crewlane.core.errors import AuthenticationError, PermissionDeniedError
-from crewlane.core.permissions import Permission
+from crewlane.core.permissions import DashboardRole, Permission
 from crewlane.workspaces.errors import MemberNotFoundError, WorkspaceNotFoundError
 from crewlane.workspaces.models import Membership, MembershipStatus, Workspace
 
@@ -63,6 +63,27 @@ async def list_active_memberships(
     if user_ids is not None:
         statement = statement.where(col(Membership.user_id).in_(user_ids))
     return (await session.exec(statement)).all()
+
+
+async def list_active_member_ids(
+    session: AsyncSession, condition: ColumnElement[bool], *, workspace_id: UUID
+) -> Sequence[UUID]:
+    statement = select(Membership.user_id).where(
+        Membership.workspace_id == workspace_id,
+        Membership.status == MembershipStatus.ACTIVE,
+        condition,
+    )
+    return (await session.exec(statement)).all()
+
+
+async def list_admin_ids(session: AsyncSession, *, workspace_id: UUID) -> Sequence[UUID]:
+    return await list_active_member_ids(
+        session, col(Membership.is_admin).is_(True), workspace_id=workspace_id
+    )
+
+
+def build_role_condition(role: DashboardRole) -> ColumnElement[bool]:
+    return col(Membership.dashboard_roles).any_() == role.value
 
 
 async def get_active_memberships(
