@@ -34,3 +34,11 @@ class NumberCounter(WorkspaceRow, table=True):
         primary_key=True, sa_type=create_enum_type(BillingDocumentKind)
     )
     last_number: int
+
+
+class CustomerMailKey(WorkspaceRow, table=True):
+    """The idempotency key of a queued mail, whose own row is deleted on delivery."""
+
+    __tablename__ = "customer_mail_keys"
+
+    key: UUID = Field(primary_key=True)

@@ -88,5 +88,6 @@ class BillingDocument(PricedLines):
 
 
 class MailRequest(ApiModel):
+    client_id: UUID | None = None
     email: Email
     message: Annotated[Text, Field(max_length=2000)] = ""

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { mailInvoice, mailInvoiceReminder, mailSigningLink } from '../../api/generated';
@@ -22,10 +24,11 @@ export function useCustomerMailForm({
   email,
 }: SalesRoutes['CustomerMail']): SchemaForm<typeof mailSchema> {
   const navigation = useAppNavigation();
+  const [clientId] = useState(randomUUID);
   return useApiForm({
     schema: mailSchema,
     defaultValues: { email: email ?? '', message: '' },
-    mutationFn: (values) => MAIL_SENDERS[kind](recordId, values),
+    mutationFn: (values) => MAIL_SENDERS[kind](recordId, { ...values, clientId }),
     changes: kind === 'reminder' ? ['invoice.changed'] : [],
     successMessage: 'Email is on its way',
     onSaved: navigation.goBack,
