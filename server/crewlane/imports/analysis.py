@@ -1,5 +1,6 @@
 """Sorts a sheet's rows into new records, existing ones and errors."""
 
+import re
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -21,6 +22,8 @@ from crewlane.imports.sheets import Sheet, SheetRow
 MAX_LISTED_ERROR_COUNT = 1000
 SAMPLE_ROW_COUNT = 3
 MAX_EXAMPLE_LENGTH = 120
+# A ruled line, or a Markdown code fence.
+DIVIDER_PATTERN = re.compile(r"[-=_*~`]{3,}")
 
 
 @dataclass(frozen=True)
@@ -114,6 +117,8 @@ def _find_row_error(
         )
     if row.cells == sheet.header.cells:
         return RowError(row_number=row.number, column=None, message="This row repeats the header.")
+    if all(DIVIDER_PATTERN.fullmatch(str(cell)) for cell in row.cells if cell != ""):
+        return RowError(row_number=row.number, column=None, message="This row is only a divider.")
     for reader, value in zip(readers, values, strict=True):
         if isinstance(value, CellError):
             return RowError(row_number=row.number, column=reader.column_name, message=value.message)

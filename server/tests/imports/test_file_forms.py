@@ -126,3 +126,10 @@ async def test_workbook_that_unpacks_too_large_is_refused(admin):
     assert (await post_import(admin, "lead", stream.getvalue())).json()[
         "code"
     ] == "import_limit_exceeded"
+
+
+@pytest.mark.parametrize("divider", ["```", "-----,-----", "======"])
+async def test_divider_row_is_a_row_error(admin, divider):
+    job = await preview_import(admin, "lead", f"name,company\nAli,Acme\n{divider}")
+
+    assert [error["rowNumber"] for error in job["rowErrors"]] == [3]
