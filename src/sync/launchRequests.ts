@@ -10,7 +10,8 @@ const INBOX_LINK_PATTERN = /\/inbox\/([\w-]+)$/;
 
 /** Returns a function that stops listening. */
 export function listenForAppLinks({ appLinks }: Services): () => void {
-  return appLinks.addListener((url) => {
+  const unsubscribe = useSessionStore.subscribe(openRequestedWorkspace);
+  const removeListener = appLinks.addListener((url) => {
     const inviteCode = INVITE_LINK_PATTERN.exec(url)?.[1];
     const workspaceId = INBOX_LINK_PATTERN.exec(url)?.[1];
     if (inviteCode) {
@@ -19,6 +20,10 @@ export function listenForAppLinks({ appLinks }: Services): () => void {
       openNotificationTarget({ workspaceId });
     }
   });
+  return () => {
+    unsubscribe();
+    removeListener();
+  };
 }
 
 /** Registers the device for each session, and acts on taps. Returns a function that stops both. */
@@ -52,10 +57,21 @@ export function connectPush(push: PushService): () => void {
 }
 
 function openNotificationTarget(notification: NotificationTarget): void {
-  const { workspaces } = useSessionStore.getState();
-  const workspace = workspaces?.find(({ id }) => id === notification.workspaceId);
+  useLaunchStore.setState({ notification });
+  openRequestedWorkspace();
+}
+
+/** A request that precedes the sign-in stays pending until the workspace list has loaded. */
+function openRequestedWorkspace(): void {
+  const { notification } = useLaunchStore.getState();
+  const { workspaces, workspaceId } = useSessionStore.getState();
+  if (!notification || !workspaces || notification.workspaceId === workspaceId) {
+    return;
+  }
+  const workspace = workspaces.find(({ id }) => id === notification.workspaceId);
   if (workspace) {
     openWorkspace(workspace);
-    useLaunchStore.setState({ notification });
+  } else {
+    useLaunchStore.setState({ notification: null });
   }
 }

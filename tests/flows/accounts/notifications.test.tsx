@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressControl } from '../../support/actions';
+import { pressControl, submitSignIn } from '../../support/actions';
 import { createAdmin } from '../../support/api';
 import { launchApp } from '../../support/phone';
 import { assignTicket, openSetting } from '../../support/settings';
@@ -57,6 +57,17 @@ test('the link in a digest opens the inbox on a cold start', async () => {
   await phone.stopApp();
 
   await phone.startApp(`com.crewlane.app://inbox/${admin.workspace.id}`);
+
+  expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
+});
+
+test('the link in a digest waits for the sign-in', async () => {
+  const admin = await createAdmin();
+  const phone = await launchApp();
+  await phone.stopApp();
+  await phone.startApp(`com.crewlane.app://inbox/${admin.workspace.id}`);
+
+  await submitSignIn(admin.email);
 
   expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
 });
