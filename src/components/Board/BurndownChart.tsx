@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import type { CycleProgress, CycleResponse } from '../../api/generated';
-import { colors, radius, typography } from '../../config/theme';
+import { colors, MAX_FONT_SCALE, radius, typography } from '../../config/theme';
 import { countDaysBetween } from '../../utils/dateRanges';
 import { formatShortDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 
 // In the units of the view box, which scales to the card's width.
-const WIDTH = 326;
+const BASE_WIDTH = 326;
 const HEIGHT = 196;
-const PLOT = { right: WIDTH - 4, top: 10, bottom: 170 };
+const PLOT = { rightMargin: 4, top: 10, bottom: 170 };
 const AXIS_DIGIT_WIDTH = 8;
 const AXIS_PADDING = 12;
 const GRID_INTERVAL_COUNT = 4;
@@ -32,19 +32,22 @@ interface BurndownChartProps {
 
 export default function BurndownChart({ cycle, progress, today }: BurndownChartProps): ReactNode {
   const { totalPoints, remainingPoints, burndown } = progress;
+  // SVG text ignores the font scale, but a narrower view box enlarges it.
+  const width = BASE_WIDTH / Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const plotRight = width - PLOT.rightMargin;
   const lastDayIndex = Math.max(countDaysBetween(cycle.startDate, cycle.endDate), 1);
   const gridStep = getGridStep(totalPoints);
   const axisMaximum = gridStep * GRID_INTERVAL_COUNT;
   const plotLeft = String(axisMaximum).length * AXIS_DIGIT_WIDTH + AXIS_PADDING;
   const getX = (dayIndex: number): number =>
-    plotLeft + ((PLOT.right - plotLeft) * dayIndex) / lastDayIndex;
+    plotLeft + ((plotRight - plotLeft) * dayIndex) / lastDayIndex;
   const getY = (points: number): number =>
     PLOT.bottom - ((PLOT.bottom - PLOT.top) * points) / axisMaximum;
   const linePath = `M${plotLeft} ${getY(totalPoints)}${burndown.map((day, index) => `L${getX(index)} ${getY(day.remainingPoints)}`).join('')}`;
   const latest = { x: getX(Math.max(burndown.length - 1, 0)), y: getY(remainingPoints) };
   const tooltipX = Math.min(
     Math.max(latest.x, plotLeft + TOOLTIP.width / 2),
-    WIDTH - TOOLTIP.width / 2,
+    width - TOOLTIP.width / 2,
   );
   const tooltipY =
     latest.y > TOOLTIP.distance + TOOLTIP.height
@@ -52,22 +55,22 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
       : latest.y + TOOLTIP.distance;
   const hasTodayLabel =
     burndown.at(-1)?.date === today &&
-    Math.min(latest.x - plotLeft, PLOT.right - latest.x) > MIN_LABEL_DISTANCE;
+    Math.min(latest.x - plotLeft, plotRight - latest.x) > MIN_LABEL_DISTANCE;
 
   return (
     <View
       accessible
       role="img"
       aria-label={`Burndown: ${remainingPoints} of ${formatCount(totalPoints, 'point')} remaining`}
-      style={styles.chart}
+      style={{ aspectRatio: width / HEIGHT }}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${HEIGHT}`}>
         {Array.from({ length: GRID_INTERVAL_COUNT + 1 }, (_value, index) => index * gridStep).map(
           (points) => (
             <G key={points}>
               <Line
                 x1={plotLeft}
-                x2={PLOT.right}
+                x2={plotRight}
                 y1={getY(points)}
                 y2={getY(points)}
                 stroke={colors.border}
@@ -81,7 +84,7 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
         <SvgText {...AXIS_TEXT} x={plotLeft} y={HEIGHT - 6}>
           {formatShortDate(cycle.startDate)}
         </SvgText>
-        <SvgText {...AXIS_TEXT} x={PLOT.right} y={HEIGHT - 6} textAnchor="end">
+        <SvgText {...AXIS_TEXT} x={plotRight} y={HEIGHT - 6} textAnchor="end">
           {formatShortDate(cycle.endDate)}
         </SvgText>
         {hasTodayLabel && (
@@ -103,7 +106,7 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
         <Line
           x1={plotLeft}
           y1={getY(totalPoints)}
-          x2={PLOT.right}
+          x2={plotRight}
           y2={PLOT.bottom}
           stroke={colors.textMuted}
           strokeWidth={1.5}
@@ -152,5 +155,3 @@ function getGridStep(totalPoints: number): number {
   const multiple = step > 100 ? 50 : 5;
   return step > 5 ? Math.ceil(step / multiple) * multiple : step;
 }
-
-const styles = StyleSheet.create({ chart: { aspectRatio: WIDTH / HEIGHT } });
