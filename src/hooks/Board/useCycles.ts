@@ -15,6 +15,7 @@ import { createCycleBody } from '../../api/generated/requestSchemas';
 import { fetchAllPages } from '../../api/pagination';
 import { showToast } from '../../services/feedback';
 import type { BoardRoutes } from '../../types/routes/board';
+import { pickChangedFields } from '../../utils/changedFields';
 import { suggestNextCycle } from '../../utils/cycles';
 import { formatCount } from '../../utils/text';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
@@ -50,7 +51,9 @@ export function useCycleForm({
     schema: createCycleBody,
     defaultValues: cycle ?? suggestNextCycle(cycles, today),
     mutationFn: (values) =>
-      cycle ? updateCycle(cycle.id, values) : createCycle(projectId, values),
+      cycle
+        ? updateCycle(cycle.id, pickChangedFields(values, cycle))
+        : createCycle(projectId, values),
     changes: ['cycle.changed'],
     onSaved: () => navigation.goBack(),
   });

@@ -10,6 +10,7 @@ import {
 import { createProjectBody, createProjectBodyKeyRegExp } from '../../api/generated/requestSchemas';
 import { fetchAllPages } from '../../api/pagination';
 import { saveProjectId, useBoardStore } from '../../stores/boardStore';
+import { pickChangedFields } from '../../utils/changedFields';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
 import { useAppNavigation } from '../Common/useAppNavigation';
@@ -61,7 +62,10 @@ export function useProjectForm(
   return useApiForm({
     schema: projectSchema,
     defaultValues: { name: project?.name ?? '', key: project?.key ?? '' },
-    mutationFn: (values) => (project ? updateProject(project.id, values) : createProject(values)),
+    mutationFn: (values) =>
+      project
+        ? updateProject(project.id, pickChangedFields(values, project))
+        : createProject(values),
     changes: ['project.changed'],
     onSuccess: ({ id }) => selectProject(id),
     onSaved: () => navigation.goBack(),

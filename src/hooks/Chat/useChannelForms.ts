@@ -8,6 +8,7 @@ import {
 } from '../../api/generated';
 import { createChannelBody } from '../../api/generated/requestSchemas';
 import { addCachedChannel } from '../../sync/chat/channelCache';
+import { pickChangedFields } from '../../utils/changedFields';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
 import { useAppNavigation } from '../Common/useAppNavigation';
@@ -28,7 +29,10 @@ export function useChannelForm(channel: ChannelResponse | undefined): ChannelFor
     },
     mutationFn: (values) =>
       channel
-        ? updateChannel(channel.id, { name: values.name, topic: values.topic })
+        ? updateChannel(
+            channel.id,
+            pickChangedFields({ name: values.name, topic: values.topic }, channel),
+          )
         : createChannel(values),
     changes: ['channel.changed'],
     onSuccess: (savedChannel) => addCachedChannel(queryClient, savedChannel),

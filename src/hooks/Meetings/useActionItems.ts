@@ -1,7 +1,5 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-
 import {
+  type ActionItemCreate,
   type ActionItemResponse,
   convertActionItem,
   createActionItem,
@@ -10,23 +8,26 @@ import {
 } from '../../api/generated';
 import { createActionItemBody } from '../../api/generated/requestSchemas';
 import type { MeetingRoutes } from '../../types/routes/meetings';
+import { pickChangedFields } from '../../utils/changedFields';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
 import { useAppNavigation } from '../Common/useAppNavigation';
+import { useIdempotentCreate } from '../Common/useIdempotentCreate';
 
 export function useActionItemForm({
   meetingId,
   item,
 }: MeetingRoutes['ActionItemForm']): SchemaForm<typeof createActionItemBody> {
   const navigation = useAppNavigation();
-  const [clientId] = useState(randomUUID);
+  const createItemOnce = useIdempotentCreate(
+    (values: ActionItemCreate) => createActionItem(meetingId, values),
+    updateActionItem,
+  );
   return useApiForm({
     schema: createActionItemBody,
     defaultValues: { title: item?.title ?? '', assigneeId: item?.assigneeId ?? null },
     mutationFn: (values) =>
-      item
-        ? updateActionItem(item.id, values)
-        : createActionItem(meetingId, { ...values, clientId }),
+      item ? updateActionItem(item.id, pickChangedFields(values, item)) : createItemOnce(values),
     changes: ['meeting.changed'],
     onSaved: () => navigation.goBack(),
   });

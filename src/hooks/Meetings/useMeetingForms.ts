@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -23,6 +22,7 @@ import { parseDate } from '../../utils/dates';
 import { suggestMeetingTimes } from '../../utils/meetings';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { useAppNavigation } from '../Common/useAppNavigation';
+import { useIdempotentCreate } from '../Common/useIdempotentCreate';
 import { useCurrentUser } from '../Common/useSession';
 
 const meetingSchema = createMeetingBody
@@ -46,8 +46,8 @@ export type MeetingForm = SchemaForm<typeof meetingSchema>;
 
 export function useMeetingForm({ meeting, date }: MeetingRoutes['MeetingForm']): MeetingForm {
   const navigation = useAppNavigation();
+  const createMeetingOnce = useIdempotentCreate(createMeeting, updateMeeting);
   const [newMeeting] = useState(() => ({
-    clientId: randomUUID(),
     title: '',
     ...suggestMeetingTimes(date, new Date()),
     agenda: [],
@@ -63,7 +63,7 @@ export function useMeetingForm({ meeting, date }: MeetingRoutes['MeetingForm']):
     mutationFn: (values) =>
       meeting
         ? updateMeeting(meeting.id, pickChangedFields(values, meeting))
-        : createMeeting(values),
+        : createMeetingOnce(values),
     changes: ['meeting.changed'],
     successMessage: meeting ? 'Meeting updated' : 'Meeting scheduled',
     onSaved: ({ id }) =>

@@ -2,7 +2,6 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { customerChoiceSchema } from './useCustomers';
-import { useIdempotentCreate } from './useIdempotentCreate';
 import { type Pipeline, type PipelineSource, usePipeline } from './usePipeline';
 import {
   createDeal,
@@ -26,6 +25,7 @@ import { DEAL_STAGE_BADGES } from '../../utils/salesLabels';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
 import { useAppNavigation } from '../Common/useAppNavigation';
+import { useIdempotentCreate } from '../Common/useIdempotentCreate';
 import { type PagedQuery, usePagedQuery } from '../Common/usePagedQuery';
 import type { PromptSubmission } from '../Common/usePromptForm';
 import { useCurrentUser } from '../Common/useSession';

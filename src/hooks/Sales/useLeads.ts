@@ -1,7 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { useIdempotentCreate } from './useIdempotentCreate';
 import { type Pipeline, type PipelineSource, usePipeline } from './usePipeline';
 import {
   convertLead,
@@ -25,6 +24,7 @@ import { LEAD_STAGE_BADGES } from '../../utils/salesLabels';
 import { type SchemaForm, useApiForm } from '../Common/useApiForm';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
 import { useAppNavigation } from '../Common/useAppNavigation';
+import { useIdempotentCreate } from '../Common/useIdempotentCreate';
 import { useCurrentUser } from '../Common/useSession';
 
 const leadSchema = createLeadBody

@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { type BillingForm, billingSchema, useBillingForm } from './useBillingForm';
-import { useIdempotentCreate } from './useIdempotentCreate';
 import {
   createQuotation,
   type DealResponse,
@@ -21,6 +20,7 @@ import { getDefaultDeadline } from '../../utils/deadlines';
 import { createLineInputs } from '../../utils/lineInputs';
 import { type ApiMutation, useApiMutation } from '../Common/useApiMutation';
 import { useAppNavigation } from '../Common/useAppNavigation';
+import { useIdempotentCreate } from '../Common/useIdempotentCreate';
 import { type PagedQuery, usePagedQuery } from '../Common/usePagedQuery';
 import { useWorkspaceToday } from '../Common/useSession';
 

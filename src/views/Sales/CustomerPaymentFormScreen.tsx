@@ -36,11 +36,13 @@ export default function CustomerPaymentFormScreen({
       submitLabel="Record payment"
       isPadded={false}
       summary={
-        <TotalRow
-          label={`Due on ${formatCount(chosenInvoices.length, 'invoice')}`}
-          amount={sumAmounts(chosenInvoices.map(({ balance }) => balance))}
-          emphasis="medium"
-        />
+        invoices.data && (
+          <TotalRow
+            label={`Due on ${formatCount(chosenInvoices.length, 'invoice')}`}
+            amount={sumAmounts(chosenInvoices.map(({ balance }) => balance))}
+            emphasis="medium"
+          />
+        )
       }
       discardTitle="Discard this payment?"
       discardMessage="It hasn’t been recorded."

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { addHours, addMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { fillField, openTab, pickDateTime, pressControl } from '../../support/actions';
 import { createAdmin } from '../../support/api';
@@ -161,4 +162,21 @@ test('an action item becomes a ticket in one tap', async () => {
   await pressControl('Make ticket of Order lamps');
 
   expect(await screen.findByText('CTL-1 · Todo')).toBeOnTheScreen();
+});
+
+test('a meeting that is edited and scheduled again after a lost response keeps the edit', async () => {
+  const admin = await createAdmin();
+  await admin.addMember('Ben Member');
+  const phone = await openMeetingForm(admin);
+  await fillField('Title', 'Reveiw');
+  await inviteMembers('Ben Member');
+  phone.network.failNextRequest(/POST .*meetings$/, 'drop-response');
+  await pressControl('Schedule meeting');
+  await screen.findAllByText('You’re offline');
+  await fillField('Title', 'Review');
+
+  await pressControl('Schedule meeting');
+
+  await screen.findByText('Meeting scheduled');
+  expect((await admin.callApi('GET', '/meetings')).items).toMatchObject([{ title: 'Review' }]);
 });
