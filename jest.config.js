@@ -8,6 +8,14 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
 ];
 
+// These ship as plain ES modules, which esbuild converts many times faster than Babel.
+const ES_MODULE_PACKAGES = [
+  '@react-navigation/[a-z-]+/lib',
+  'react-native-reanimated/lib',
+  'react-native-toast-message/lib',
+  '@shopify/flash-list/dist',
+];
+
 // The flow tests take most of the time, so a run gives them to one preset. CI runs both.
 const FLOW_PLATFORM = process.env.FLOW_PLATFORM ?? 'ios';
 
@@ -18,6 +26,10 @@ function createProject(platform) {
     roots: ['src', 'tests/acceptance', ...(platform === FLOW_PLATFORM ? ['tests/flows'] : [])],
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['react-native-gesture-handler/jestSetup', './tests/support/mockNativeModules.tsx'],
+    transform: {
+      [`/node_modules/(${ES_MODULE_PACKAGES.join('|')})/.*\\.js$`]:
+        './tests/support/esModuleTransformer.js',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
