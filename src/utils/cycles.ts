@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { countDaysBetween, formatDateRange } from './dateRanges';
 import { formatIsoDate, parseDate } from './dates';

@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, isSameDay, isSameMonth } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameMonth } from 'date-fns/isSameMonth';
 
 import { type DateValue, formatShortDate, parseDate } from './dates';
 

@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, format, isThisYear, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
 import { getCalendars, getLocales } from 'expo-localization';
 
 /** A `Date`, an ISO instant, or a `YYYY-MM-DD` date, which is read as local and never as UTC. */

@@ -1,15 +1,13 @@
-import {
-  addDays,
-  addHours,
-  addMilliseconds,
-  type Day,
-  differenceInMilliseconds,
-  differenceInMinutes,
-  getISOWeek,
-  set,
-  startOfHour,
-  startOfWeek,
-} from 'date-fns';
+import type { Day } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { set } from 'date-fns/set';
+import { startOfHour } from 'date-fns/startOfHour';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { getCalendars } from 'expo-localization';
 
 import { formatDateRange } from './dateRanges';

@@ -1,4 +1,9 @@
-import { addMonths, format, startOfMonth, startOfQuarter, startOfYear, subDays } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfQuarter } from 'date-fns/startOfQuarter';
+import { startOfYear } from 'date-fns/startOfYear';
+import { subDays } from 'date-fns/subDays';
 
 import { formatIsoDate, parseDate } from './dates';
 

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
 
 import { fillField, openTab, pressControl } from './actions';

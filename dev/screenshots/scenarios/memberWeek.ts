@@ -1,4 +1,6 @@
-import { addDays, addHours, startOfHour } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
 
 import type { MemberPage, ProjectResponse } from '../../../src/api/generated';
 import { joinWorkspace } from '../joinWorkspace';
