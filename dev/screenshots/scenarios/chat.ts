@@ -148,12 +148,28 @@ export const scenarios: Scenarios = {
   },
 
   async loadStates(phone) {
+    await phone.signIn('noor');
+    await phone.pressControl('sales');
+    await longPressMessage(phone, 'want brass');
+    await phone.pressControl('Report message');
+    await phone.fillField('What’s wrong with it?', 'They asked for copper.');
+    await phone.pressControl('Send report');
+    await phone.waitForText('Reported to the admins');
     await phone.signIn('maya');
     await phone.captureLoadStates('list', /api\/channels\?/, () => phone.openTab('Chat'));
     await phone.captureLoadStates('channel', /\/messages/, () => phone.pressControl('general'));
     await phone.captureLoadStates('thread', /threadId=|\/replies/, async () => {
       await phone.pressControl('product');
       await phone.pressControl('3 replies');
+    });
+    await phone.captureLoadStates('reports', /api\/message-reports/, async () => {
+      await phone.pressControl('Inbox');
+      await phone.page.getByRole('button', { name: /reported a message/ }).click();
+    });
+    await phone.captureLoadStates('ticket-form', /api\/projects/, async () => {
+      await phone.pressControl('sales');
+      await longPressMessage(phone, 'want brass');
+      await phone.pressControl('Create ticket from message');
     });
     await phone.captureLoadStates('new-message', /api\/members/, async () => {
       await phone.pressControl('New conversation');

@@ -39,7 +39,11 @@ export const scenarios: Scenarios = {
     await phone.pressControl('Minimise');
     await phone.pressControl('Back');
     await phone.captureScreen('minimised');
-    await phone.pressControl('Leave huddle');
+    await phone.pressControl('design');
+    await phone.pressControl('Start huddle');
+    await phone.captureScreen('switch');
+    await phone.pressControl('Stay');
+    await phone.pressControl('Leave');
   },
 
   async states(phone) {

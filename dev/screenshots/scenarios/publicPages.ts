@@ -13,7 +13,10 @@ const LINES = [
   { description: 'On-site setup', quantity: '3', unitPrice: '100', taxPct: '11' },
 ];
 
-async function openNewQuotation(phone: Phone): Promise<QuotationResponse> {
+async function openNewQuotation(
+  phone: Phone,
+  validUntil = `${new Date().getFullYear() + 1}-03-31`,
+): Promise<QuotationResponse> {
   const deal = await phone.callApi<DealResponse>('POST', '/deals', {
     customerName: 'Alder & Finch Hotels',
     title: 'Lobby pendants',
@@ -22,7 +25,7 @@ async function openNewQuotation(phone: Phone): Promise<QuotationResponse> {
   const { id } = await phone.callApi<QuotationResponse>('POST', '/quotations', {
     dealId: deal.id,
     lines: LINES,
-    validUntil: `${new Date().getFullYear() + 1}-03-31`,
+    validUntil,
   });
   const quotation = await phone.callApi<QuotationResponse>('POST', `/quotations/${id}/send`);
   await phone.page.goto(String(quotation.signingUrl));
@@ -58,6 +61,22 @@ export const scenarios: Scenarios = {
     await phone.saveScreenshot('withdrawn');
     await phone.page.goto(`${phone.serverUrl}/sign/0000`);
     await phone.saveScreenshot('not-found');
+  },
+
+  async expiredLink(phone) {
+    // These zones are 25 hours apart, so today in the first has ended in the second.
+    const [westernZone, easternZone] = ['Pacific/Pago_Pago', 'Pacific/Kiritimati'];
+    await phone.signUp('Halden Lighting');
+    await phone.callApi('PATCH', '/workspace', { timeZone: westernZone });
+    await openNewQuotation(phone, new Date().toLocaleDateString('sv', { timeZone: westernZone }));
+    await phone.callApi('PATCH', '/workspace', { timeZone: easternZone });
+    await phone.page.reload();
+    await phone.saveScreenshot('expired');
+    await phone.openApp();
+    await phone.openTab('Sales');
+    await phone.openTab('Quotes');
+    await phone.pressControl('Alder');
+    await phone.captureScreen('expired-quotation');
   },
 
   async longValues(phone) {

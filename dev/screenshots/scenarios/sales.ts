@@ -219,6 +219,14 @@ export const scenarios: Scenarios = {
       ['invoices', /api\/(invoices|receivables)/, 'Invoices'],
       ['invoice', /api\/invoices\//, 'Invoices', 'Marlow'],
       ['customers', /api\/customers/, 'Leads', 'Customers'],
+      [
+        'customer-payment',
+        /api\/invoices\?.*status/,
+        'Leads',
+        'Customers',
+        'Tern',
+        'Record payment',
+      ],
       ['customer', /api\/customers\//, 'Leads', 'Customers', 'Alder'],
     ] as const) {
       await phone.captureLoadStates(`state-${name}`, routePattern, () =>
