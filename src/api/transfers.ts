@@ -13,7 +13,7 @@ interface UploadOptions extends RequestOptions {
 }
 
 export interface DownloadRequest {
-  /** A route that answers with a file, with its query string: `/api/meetings/…/calendar-file`. */
+  /** A route that returns a file, with its query string: `/api/meetings/…/calendar-file`. */
   path: string;
   name: string;
   mime: string;

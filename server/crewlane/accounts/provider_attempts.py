@@ -66,7 +66,7 @@ def start_attempt(
 async def complete_attempt(
     runtime: Runtime, *, provider: ProviderName, callback: ProviderCallback
 ) -> str:
-    """Verify the provider's answer, and return the app address to redirect to."""
+    """Verify the provider's response, and return the app address to redirect to."""
     attempt = await _claim_attempt(runtime, provider=provider, state=callback.state)
     if attempt is None:
         return _build_app_url(error="expired")
@@ -118,7 +118,7 @@ async def redeem_grant(
 async def _claim_attempt(
     runtime: Runtime, *, provider: ProviderName, state: str
 ) -> ProviderAttempt | None:
-    """Use `state` up, and commit so that no connection is held while the provider answers."""
+    """Consume `state`, and commit so that no connection is held during the provider request."""
     statement = (
         update(ProviderAttempt)
         .where(

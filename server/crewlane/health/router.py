@@ -20,6 +20,6 @@ async def get_liveness() -> HealthResponse:
 
 @router.get("/health/ready")
 async def get_readiness(session: UnscopedSession) -> HealthResponse:
-    """Answer 503 while PostgreSQL is unreachable. The API works without Redis."""
+    """Return 503 while PostgreSQL is unreachable. The API works without Redis."""
     await session.exec(select(1))
     return HealthResponse()

@@ -43,7 +43,7 @@ def create_notice_response(*, status_code: int, heading: str, message: str) -> H
 
 
 def create_redirect_response(path: str) -> RedirectResponse:
-    """Answer a form, so that reloading the page does not submit it again."""
+    """Redirect after a form, so that reloading the page does not submit it again."""
     return RedirectResponse(path, status_code=303, headers=PAGE_HEADERS)
 
 

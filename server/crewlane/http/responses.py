@@ -7,7 +7,7 @@ from crewlane.integrations.file_storage import iterate_chunks
 
 
 def describe_download(media_type: str) -> dict[int | str, dict[str, Any]]:
-    """Return the OpenAPI `responses` of a route that answers with a file."""
+    """Return the OpenAPI `responses` of a route that returns a file."""
     return {200: {"content": {media_type: {"schema": {"type": "string"}}}}}
 
 

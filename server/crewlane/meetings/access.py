@@ -21,7 +21,7 @@ def build_meeting_access_condition(membership: Membership) -> ColumnElement[bool
 
 
 def build_participant_condition(user_id: UUID) -> ColumnElement[bool]:
-    # Under OR, PostgreSQL may answer EXISTS by hashing every invitation of the workspace.
+    # Under OR, PostgreSQL may evaluate EXISTS by hashing every invitation of the workspace.
     invitee_id = select(MeetingInvitee.user_id).where(
         IS_INVITEE_OF_MEETING, MeetingInvitee.user_id == user_id
     )

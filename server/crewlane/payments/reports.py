@@ -1,4 +1,4 @@
-"""Payments that a customer reports on the payment page, and a member's answer."""
+"""Payments that a customer reports on the payment page, and a member's decision."""
 
 from uuid import UUID
 

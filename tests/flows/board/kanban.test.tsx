@@ -25,7 +25,7 @@ test('a move on another device appears, and renders only the moved card', async 
   );
 });
 
-test('a dragged card moves before the server answers', async () => {
+test('a dragged card moves before the server responds', async () => {
   const project = await createTestProject();
   await project.createTicket('Retry pairing');
   const phone = await launchBoard(project.admin);
