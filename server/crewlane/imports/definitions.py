@@ -14,6 +14,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from crewlane.core.clock import get_current_time, get_day_start
+from crewlane.core.date_formats import format_date
 from crewlane.core.models import WorkspaceRecord
 from crewlane.core.permissions import Permission
 from crewlane.core.schemas import Text
@@ -90,6 +91,8 @@ class ImportField:
     def format_value(self, value: object) -> str:
         if self.choices is not None:
             return next((choice.label for choice in self.choices if choice.value == value), "")
+        if isinstance(value, date):
+            return format_date(value)
         return "" if value is None else str(value)
 
 

@@ -136,3 +136,11 @@ async def test_sku_that_a_spreadsheet_rounded_is_a_row_error(admin):
     job = await preview_import(admin, "inventory_item", "sku,name\n4.00638E+12,Bolt")
 
     assert [error["column"] for error in job["rowErrors"]] == ["sku"]
+
+
+async def test_preview_names_the_month_of_a_date(admin):
+    job = await preview_import(
+        admin, "deal", "title,customer,expected close\nLobby,Alder,13/04/2027"
+    )
+
+    assert "13 Apr 2027" in [cell["value"] for cell in job["sampleRows"][0]["cells"]]

@@ -18,7 +18,7 @@ export default function ImportSummary({ job, onChangeFile }: ImportSummaryProps)
   const counts: [string, number, ColorName][] = [
     [job.status === 'completed' ? 'Imported' : 'New', job.newCount, 'success'],
     ['Already here', job.existingCount, 'textPrimary'],
-    ['Problems', job.errorCount, 'danger'],
+    [job.errorCount === 1 ? 'Problem' : 'Problems', job.errorCount, 'danger'],
   ];
   return (
     <Card>

@@ -66,7 +66,7 @@ FIELDS = [
     ImportField(
         "close_date",
         "Close date",
-        "closing date, closed on, closed at, expected close date, expected closing",
+        "closing date, closed on, closed at, expected close, expected close date, expected closing",
         CalendarDate,
         default=None,
         parsers=DATE_PARSERS,
