@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import CommentRow from './CommentRow';
 import { layout, spacing } from '../../config/theme';
@@ -7,8 +7,8 @@ import { type CommentData, useComments } from '../../hooks/Board/useComments';
 import { usePullToRefresh } from '../../hooks/Common/usePullToRefresh';
 import type { TicketData } from '../../types/board';
 import AppText from '../Common/AppText';
-import Button from '../Common/Button';
 import NextPageStatus from '../Common/NextPageStatus';
+import SectionError from '../Common/SectionError';
 import SectionHeader from '../Common/SectionHeader';
 import Skeleton from '../Common/Skeleton';
 import SkeletonBlock from '../Common/SkeletonBlock';
@@ -51,15 +51,18 @@ export default function CommentList({
         </Skeleton>
       );
     }
+    if (query.error) {
+      return (
+        <SectionError
+          message="The comments didn’t load."
+          onRetry={() => refreshProps.onRefresh?.()}
+        />
+      );
+    }
     return (
-      <View style={styles.emptyState}>
-        <AppText variant="label" color="textMuted" align="center">
-          {query.error ? 'The comments didn’t load.' : 'No comments yet.'}
-        </AppText>
-        {query.error && (
-          <Button label="Try again" variant="text" onPress={() => refreshProps.onRefresh?.()} />
-        )}
-      </View>
+      <AppText variant="label" color="textMuted" align="center" style={styles.emptyState}>
+        No comments yet.
+      </AppText>
     );
   }
 

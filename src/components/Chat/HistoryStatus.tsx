@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { colors, layout, sizes, spacing } from '../../config/theme';
+import { colors, sizes } from '../../config/theme';
 import type { HistoryQuery } from '../../hooks/Chat/useMessages';
-import AppText from '../Common/AppText';
-import Button from '../Common/Button';
+import SectionError from '../Common/SectionError';
 
 interface HistoryStatusProps {
   history: HistoryQuery;
@@ -16,22 +15,19 @@ export default function HistoryStatus({ history, isThread }: HistoryStatusProps)
   if (history.data) {
     return null;
   }
-  return (
-    <View style={[layout.center, styles.status]}>
-      {history.error ? (
-        <>
-          <AppText color="textSecondary" align="center">
-            {isThread ? 'The replies didn’t load.' : 'Earlier messages didn’t load.'}
-          </AppText>
-          <Button label="Try again" icon="refresh" variant="text" onPress={history.refetch} />
-        </>
-      ) : (
-        <ActivityIndicator role="progressbar" aria-label="Loading" color={colors.accent} />
-      )}
-    </View>
+  return history.error ? (
+    <SectionError
+      message={isThread ? 'The replies didn’t load.' : 'Earlier messages didn’t load.'}
+      onRetry={history.refetch}
+    />
+  ) : (
+    <ActivityIndicator
+      role="progressbar"
+      aria-label="Loading"
+      color={colors.accent}
+      style={styles.spinner}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  status: { minHeight: sizes.control, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-});
+const styles = StyleSheet.create({ spinner: { minHeight: sizes.control } });

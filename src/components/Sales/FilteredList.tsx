@@ -86,7 +86,7 @@ export default function FilteredList<Item extends { id: string }, Params>({
           />
         }
       />
-      {addAction && <FloatingActionButton {...addAction} />}
+      {addAction && query.data && <FloatingActionButton {...addAction} />}
     </>
   );
 }

@@ -1,14 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../api/errors';
 import { layout } from '../../config/theme';
 import type { PagedQuery } from '../../hooks/Common/usePagedQuery';
 import AppText from '../Common/AppText';
 import Button, { type ButtonProps } from '../Common/Button';
 import Divider from '../Common/Divider';
-import ListRow from '../Common/ListRow';
 import NextPageStatus from '../Common/NextPageStatus';
+import SectionError from '../Common/SectionError';
 import SectionHeader from '../Common/SectionHeader';
 import Skeleton from '../Common/Skeleton';
 import SkeletonBlock from '../Common/SkeletonBlock';
@@ -46,15 +45,7 @@ export default function RelatedRecords<Item extends { id: string }>({
           {emptyLabel}
         </AppText>
       )}
-      {!items && error && (
-        <ListRow
-          title="This didn’t load"
-          subtitle={getErrorMessage(error)}
-          icon="refresh"
-          accessibilityHint="Loads it again"
-          onPress={() => query.refetch()}
-        />
-      )}
+      {!items && error && <SectionError message="This list didn’t load." onRetry={query.refetch} />}
       {!items && !error && (
         <Skeleton style={[layout.screenContent, styles.skeleton]}>
           <SkeletonBlock width="45%" height={12} />
