@@ -314,8 +314,10 @@ textarea {
   display: grid;
   flex: none;
   place-items: center;
-  width: 36px;
-  height: 36px;
+  min-width: 36px;
+  min-height: 36px;
+  padding: 0 6px;
+  white-space: nowrap;
   border-radius: 9px;
   background: #1b6c7a;
   color: var(--surface);

@@ -15,7 +15,7 @@ const PLOT = { rightMargin: 4, top: 10, bottom: 170 };
 const AXIS_DIGIT_WIDTH = 8;
 const AXIS_PADDING = 12;
 const GRID_INTERVAL_COUNT = 4;
-const TOOLTIP = { width: 62, height: 24, distance: 40 };
+const TOOLTIP = { width: 66, height: 24, distance: 40 };
 const MIN_LABEL_DISTANCE = 64;
 const AXIS_TEXT = {
   fontFamily: 'System',
@@ -38,7 +38,7 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
   const lastDayIndex = Math.max(countDaysBetween(cycle.startDate, cycle.endDate), 1);
   const gridStep = getGridStep(totalPoints);
   const axisMaximum = gridStep * GRID_INTERVAL_COUNT;
-  const plotLeft = String(axisMaximum).length * AXIS_DIGIT_WIDTH + AXIS_PADDING;
+  const plotLeft = axisMaximum.toLocaleString().length * AXIS_DIGIT_WIDTH + AXIS_PADDING;
   const getX = (dayIndex: number): number =>
     plotLeft + ((plotRight - plotLeft) * dayIndex) / lastDayIndex;
   const getY = (points: number): number =>
@@ -76,7 +76,7 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
                 stroke={colors.border}
               />
               <SvgText {...AXIS_TEXT} x={plotLeft - 8} y={getY(points) + 4} textAnchor="end">
-                {String(points)}
+                {points.toLocaleString()}
               </SvgText>
             </G>
           ),
@@ -144,7 +144,7 @@ export default function BurndownChart({ cycle, progress, today }: BurndownChartP
           fontSize={12}
           fontWeight="600"
           fill={colors.textInverse}
-        >{`${remainingPoints} left`}</SvgText>
+        >{`${remainingPoints.toLocaleString()} left`}</SvgText>
       </Svg>
     </View>
   );

@@ -14,6 +14,7 @@ import {
 } from '../../config/theme';
 
 const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
 
 interface PeriodSelectorProps {
   title: string;
@@ -55,7 +56,7 @@ export default function PeriodSelector({
           <AppText
             color="textMuted"
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >{`  ${detail.replaceAll(' ', NO_BREAK_SPACE)}`}</AppText>
+          >{`  ${preventLineBreaks(detail)}`}</AppText>
         )}
       </AppText>
       <IconButton
@@ -66,6 +67,11 @@ export default function PeriodSelector({
       />
     </View>
   );
+}
+
+/** A line may break after a dash, even before a no-break space. */
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE).replaceAll('–', `–${WORD_JOINER}`);
 }
 
 const styles = StyleSheet.create({

@@ -27,7 +27,7 @@
           </div>
           {% endfor %}
           {% if content.code %}
-          <p style="margin:20px 0;padding:16px;background:#F1F5F6;border-radius:8px;text-align:center;font:700 28px/34px Menlo,Consolas,monospace;letter-spacing:4px">{{ content.code }}</p>
+          <p style="margin:20px 0;padding:16px;background:#F1F5F6;border-radius:8px;text-align:center;font:700 24px/32px Menlo,Consolas,monospace;letter-spacing:3px">{{ content.code }}</p>
           {% endif %}
           {% if content.action %}
           <a href="{{ content.action.url }}" style="display:block;margin:20px 0 0;padding:14px 16px;background:#0D5A73;border-radius:8px;color:#FFFFFF;font-size:15px;font-weight:600;text-align:center;text-decoration:none">{{ content.action.label }}</a>
