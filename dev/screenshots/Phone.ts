@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import type { Page, Route } from 'playwright-core';
+import type { Locator, Page, Route } from 'playwright-core';
 
 import type { SessionResponse, WorkspacePage } from '../../src/api/generated';
 
@@ -69,12 +69,13 @@ export class Phone {
 
   /** Presses the control whose accessible name is `name`, or starts with it. */
   async pressControl(name: string, role: Role = 'button'): Promise<void> {
-    const exactMatch = this.page.getByRole(role, { name, exact: true });
-    const prefixMatch = this.page.getByRole(role, {
-      name: new RegExp(`^${name.replace(/[^\w\s]/g, '\\$&')}`),
-    });
-    await prefixMatch.first().waitFor();
-    await ((await exactMatch.count()) > 0 ? exactMatch : prefixMatch).first().click();
+    const prefix = `^${name.replace(/[^\w\s]/g, '\\$&')}`;
+    const findControl = (pattern: string): Locator =>
+      this.page.getByRole(role, { name: new RegExp(pattern) }).first();
+    await findControl(prefix).waitFor();
+    const hasExactMatch = (await findControl(`${prefix}$`).count()) > 0;
+    // A count can load before the click, and turn "Inbox" into "Inbox, 1 unread".
+    await findControl(hasExactMatch ? `${prefix}($|,? ?\\d)` : prefix).click();
   }
 
   async openTab(name: string): Promise<void> {

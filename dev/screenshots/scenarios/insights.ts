@@ -55,6 +55,17 @@ export const scenarios: Scenarios = {
     await phone.captureScreen('dashboard-no-permission');
   },
 
+  async crash(phone) {
+    await phone.signIn('maya');
+    // A response without the required fields makes the dashboard throw while it renders.
+    await phone.page.route(/api\/dashboards/, (route) =>
+      route.fulfill({ json: {}, headers: { 'Access-Control-Allow-Origin': '*' } }),
+    );
+    await openDashboard(phone);
+    await phone.waitForText('Something went wrong');
+    await phone.captureScreen('crash');
+  },
+
   async search(phone) {
     await phone.signIn('maya');
     await phone.captureLoadStates('search', /api\/search/, async () => {
