@@ -130,7 +130,7 @@ def _is_missing(reader: ColumnReader) -> bool:
 
 
 def _find_blocking_message(sheet: Sheet, readers: Sequence[ColumnReader]) -> str | None:
-    if sheet.code_page_question and sheet.code_page_question.answer is None:
+    if sheet.needs_code_page:
         return "Choose the alphabet that this file is written in."
     for reader in readers:
         if _is_missing(reader):

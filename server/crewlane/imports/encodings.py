@@ -24,10 +24,9 @@ def decode_text(content: bytes, code_page: CodePage | None) -> tuple[str, CodePa
     options = {option.value: option for option in _iterate_options(content)}
     if not options:
         raise UnreadableFileError("content is no text in any supported encoding")
-    question = CodePageQuestion(
-        answer=code_page if code_page in options else None, options=list(options.values())
-    )
-    return content.decode(question.answer or question.options[0].value), question
+    question = CodePageQuestion(options=list(options.values()))
+    encoding = code_page if code_page in options else question.options[0].value
+    return content.decode(encoding), question
 
 
 def _iterate_options(content: bytes) -> Iterator[CodePageOption]:

@@ -99,7 +99,6 @@ class CodePageOption(ApiModel):
 
 
 class CodePageQuestion(ApiModel):
-    answer: Annotated[CodePage | None, Field(description="Null while the user has to choose.")]
     options: list[CodePageOption]
 
 
@@ -150,6 +149,7 @@ class ImportResponse(ImportPreview):
     status: ImportStatus
     imported_count: int
     failure_message: str | None
+    code_page: CodePage | None
     column_mapping: dict[str, str | None]
     column_formats: dict[str, ColumnFormat]
     value_mapping: dict[str, dict[str, str]]

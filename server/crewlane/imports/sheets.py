@@ -45,6 +45,13 @@ class Sheet:
     column_names: list[str]
     rows: list[SheetRow]
     code_page_question: CodePageQuestion | None
+    selected_code_page: CodePage | None
+
+    @property
+    def needs_code_page(self) -> bool:
+        return self.code_page_question is not None and all(
+            option.value != self.selected_code_page for option in self.code_page_question.options
+        )
 
     def get_column(self, name: str | None) -> list[Cell]:
         if name is None:
@@ -74,7 +81,7 @@ def read_sheet(
         )
     header, *data_rows = rows[header_index:]
     _check_limit(len(data_rows), MAX_ROW_COUNT, "rows")
-    return Sheet(header, _name_columns(header), data_rows, code_page_question)
+    return Sheet(header, _name_columns(header), data_rows, code_page_question, code_page)
 
 
 def _read_text(text: str, known_headers: Collection[str]) -> list[SheetRow]:

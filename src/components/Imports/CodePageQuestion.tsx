@@ -12,9 +12,10 @@ interface CodePageQuestionProps {
 
 /** Offers one cell of the file as each code page decodes it. */
 export default function CodePageQuestion({
-  question: { answer, options },
+  question: { options },
   flow,
 }: CodePageQuestionProps): ReactNode {
+  const selectedOption = options.find(({ value }) => value === flow.job?.codePage);
   return (
     <RowGroup
       title="Which spelling is right?"
@@ -22,13 +23,13 @@ export default function CodePageQuestion({
     >
       <MappingRow
         title="Alphabet"
-        subtitle={options.find(({ value }) => value === answer)?.label}
+        subtitle={selectedOption?.label}
         options={options.map(({ value, label, example }) => ({
           value,
           label: example,
           description: label,
         }))}
-        value={answer ?? undefined}
+        value={selectedOption?.value}
         isDisabled={flow.isSaving}
         onChange={(codePage) => flow.changeSettings({ codePage })}
       />

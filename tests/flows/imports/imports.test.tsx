@@ -65,3 +65,12 @@ test('a project’s tickets are exported through the share sheet', async () => {
     '"Retry pairing","","Todo"',
   );
 });
+
+test('the selected code page is shown with its spelling', async () => {
+  await pickItemFile(Buffer.from('sku,name\n1,\xa3ukasz', 'latin1'));
+
+  await pressControl('Alphabet: Choose');
+  await pressControl(/^Łukasz/, 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Alphabet: Łukasz' })).toBeOnTheScreen();
+});
